@@ -1,0 +1,61 @@
+import type { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import type { PageShape } from '../document-reader.ts';
+import type { GreyImage } from '../ocr/grey-image.ts';
+import type { HeifLibrary } from './heic.ts';
+
+export const ASSET_NAMES = [
+  'detector.onnx',
+  'recogniser.onnx',
+  'alphabet.txt',
+  'onnx.wasm',
+  'pdfium.wasm',
+  'tesseract.wasm',
+  'swe.traineddata.gz',
+  'libheif.wasm',
+] as const;
+
+export type AssetName = (typeof ASSET_NAMES)[number];
+
+export const MOST_THREADS = 4;
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface RgbaImage extends Size {
+  readonly rgba: Uint8ClampedArray<ArrayBuffer>;
+}
+
+/** A photo with its own orientation applied, on white where it is transparent. */
+export interface Picture extends Size {
+  grey(size: Size): Promise<GreyImage>;
+  /** The size is the one before turning. */
+  jpeg(size: Size, rotation: PageShape['rotation']): Promise<Uint8Array>;
+  close(): void;
+}
+
+export interface Onnx {
+  readonly InferenceSession: typeof InferenceSession;
+  readonly Tensor: typeof Tensor;
+}
+
+/** All that differs between Node, a browser's worker and a phone's web view. */
+export interface Runtime {
+  asset(name: AssetName): Promise<Uint8Array<ArrayBuffer>>;
+  /** ONNX Runtime, told where its code is and how many threads it may use. */
+  onnx(): Promise<Onnx>;
+  heif(): Promise<HeifLibrary>;
+  /** From the bytes of a JPEG, PNG or WebP, or from pixels. */
+  picture(source: Uint8Array | RgbaImage): Promise<Picture>;
+  /** Lets the thread's other work run, in the middle of a long read. */
+  pause(): Promise<void>;
+}
+
+export function scaled({ width, height }: Size, scale: number): Size {
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+export function turned({ width, height }: Size, rotation: PageShape['rotation']): Size {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}

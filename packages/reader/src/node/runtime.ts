@@ -1,0 +1,51 @@
+import { createRequire } from 'node:module';
+import { setImmediate } from 'node:timers/promises';
+import { pathToFileURL } from 'node:url';
+import type { Sharp } from 'sharp';
+import type { Picture, RgbaImage, Runtime, Size } from '../engine/runtime.ts';
+import { LIMITS, refuseFile } from '../file-refusals.ts';
+import { loadAsset, packageFile } from './assets.ts';
+
+const JPEG_QUALITY = 85;
+
+function damaged(): never {
+  throw refuseFile.fileDamaged();
+}
+
+async function picture(source: Uint8Array | RgbaImage): Promise<Picture> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  const open = (): Sharp =>
+    'rgba' in source
+      ? sharp(source.rgba, { raw: { width: source.width, height: source.height, channels: 4 } })
+      : sharp(source, { autoOrient: true, failOn: 'truncated', limitInputPixels: LIMITS.megapixels * 1e6 });
+  const resized = ({ width, height }: Size): Sharp =>
+    open().flatten({ background: 'white' }).resize(width, height, { fit: 'fill' });
+  const { autoOrient } = await open().metadata().catch(damaged);
+  return {
+    ...autoOrient,
+    grey: async (size) => ({ ...size, pixels: await resized(size).greyscale().raw().toBuffer().catch(damaged) }),
+    jpeg: (size, rotation) => resized(size).rotate(rotation).jpeg({ quality: JPEG_QUALITY }).toBuffer().catch(damaged),
+    close: () => undefined,
+  };
+}
+
+export function nodeRuntime(threads: number): Runtime {
+  return {
+    asset: loadAsset,
+    picture,
+    pause: setImmediate,
+    async onnx() {
+      const onnx = await import('onnxruntime-web/wasm');
+      onnx.env.logLevel = 'error';
+      onnx.env.wasm.numThreads = threads;
+      onnx.env.wasm.wasmPaths = { mjs: pathToFileURL(packageFile('onnxruntime-web/ort-wasm-simd-threaded.mjs')).href };
+      onnx.env.wasm.wasmBinary = await loadAsset('onnx.wasm');
+      return onnx;
+    },
+    async heif() {
+      const createLibrary = createRequire(import.meta.url)('libheif-js/libheif-wasm/libheif.js');
+      return createLibrary({ wasmBinary: await loadAsset('libheif.wasm') });
+    },
+  };
+}
