@@ -39,8 +39,9 @@ export function nodeRuntime(threads: number): Runtime {
       const onnx = await import('onnxruntime-web/wasm');
       onnx.env.logLevel = 'error';
       onnx.env.wasm.numThreads = threads;
-      onnx.env.wasm.wasmPaths = { mjs: pathToFileURL(packageFile('onnxruntime-web/ort-wasm-simd-threaded.mjs')).href };
-      onnx.env.wasm.wasmBinary = await loadAsset('onnx.wasm');
+      const url = (kind: string): string =>
+        pathToFileURL(packageFile(`onnxruntime-web/ort-wasm-simd-threaded.${kind}`)).href;
+      onnx.env.wasm.wasmPaths = { mjs: url('mjs'), wasm: url('wasm') };
       return onnx;
     },
     async heif() {

@@ -63,8 +63,8 @@ function addSamples(
   for (let column = 0; column < sums.length; column++) {
     let sum = sums[column] ?? 0;
     for (let sample = 0; sample < each; sample++, x += stepX, y += stepY) {
-      const insideX = x < 0 ? 0 : x > lastX ? lastX : x;
-      const insideY = y < 0 ? 0 : y > lastY ? lastY : y;
+      const insideX = Math.max(0, Math.min(x, lastX));
+      const insideY = Math.max(0, Math.min(y, lastY));
       const left = insideX | 0;
       const top = insideY | 0;
       const at = top * width + left;
