@@ -1,10 +1,9 @@
 import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
-import { pathToFileURL } from 'node:url';
 import type { Sharp } from 'sharp';
 import type { Picture, RgbaImage, Runtime, Size } from '../engine/runtime.ts';
 import { LIMITS, refuseFile } from '../file-refusals.ts';
-import { loadAsset, packageFile } from './assets.ts';
+import { loadAsset } from './assets.ts';
 
 const JPEG_QUALITY = 85;
 
@@ -36,12 +35,9 @@ export function nodeRuntime(threads: number): Runtime {
     picture,
     pause: setImmediate,
     async onnx() {
-      const onnx = await import('onnxruntime-web/wasm');
+      const onnx = await import('onnxruntime-web');
       onnx.env.logLevel = 'error';
       onnx.env.wasm.numThreads = threads;
-      const url = (kind: string): string =>
-        pathToFileURL(packageFile(`onnxruntime-web/ort-wasm-simd-threaded.${kind}`)).href;
-      onnx.env.wasm.wasmPaths = { mjs: url('mjs'), wasm: url('wasm') };
       return onnx;
     },
     async heif() {
