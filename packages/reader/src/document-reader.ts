@@ -76,3 +76,8 @@ export interface DocumentRenderer {
   pages(file: DocumentFile, password?: string): Promise<readonly PageShape[]>;
   render(file: DocumentFile, options: RenderOptions): Promise<PagePicture>;
 }
+
+export interface Reader extends DocumentReader, DocumentRenderer {
+  /** Loads the models ahead of the first photo. */
+  warm(): Promise<void>;
+}

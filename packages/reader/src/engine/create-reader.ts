@@ -1,12 +1,4 @@
-import type {
-  DocumentFile,
-  DocumentReader,
-  DocumentRenderer,
-  PageShape,
-  Reading,
-  ReadOptions,
-  ReadStep,
-} from '../document-reader.ts';
+import type { DocumentFile, PageShape, Reader, Reading, ReadOptions, ReadStep } from '../document-reader.ts';
 import { readFields } from '../fields/read-fields.ts';
 import { inspectFile, isPhoto } from '../file-kind.ts';
 import type { PdfDocument } from '../pdf/pdf-document.ts';
@@ -14,11 +6,6 @@ import { readInvoiceXml, readStructured } from '../structured/read-structured.ts
 import type { DocumentText, Engine } from './engine.ts';
 import { createQueue } from './queue.ts';
 import { createRenderer } from './renderer.ts';
-
-export interface Reader extends DocumentReader, DocumentRenderer {
-  /** Loads the models ahead of the first photo. */
-  warm(): Promise<void>;
-}
 
 const shapeOf = ({ width, height, rotation }: PageShape): PageShape => ({ width, height, rotation });
 

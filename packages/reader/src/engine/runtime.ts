@@ -11,12 +11,14 @@ export const ASSET_NAMES = [
   'pdfium.wasm',
   'tesseract.wasm',
   'swe.traineddata.gz',
+  'libheif.js',
   'libheif.wasm',
 ] as const;
 
 export type AssetName = (typeof ASSET_NAMES)[number];
 
 export const MOST_THREADS = 4;
+export const JPEG_QUALITY = 85;
 
 export interface Size {
   readonly width: number;

@@ -14,6 +14,7 @@ const FILES: Readonly<Record<AssetName, () => string>> = {
   'pdfium.wasm': () => packageFile('@embedpdf/pdfium/pdfium.wasm'),
   'tesseract.wasm': () => packageFile('tesseract.js-core/tesseract-core-simd-lstm.wasm'),
   'swe.traineddata.gz': () => packageFile('@tesseract.js-data/swe/4.0.0_best_int/swe.traineddata.gz'),
+  'libheif.js': () => packageFile('libheif-js/libheif-wasm/libheif.js'),
   'libheif.wasm': () => packageFile('libheif-js/libheif-wasm/libheif.wasm'),
 };
 

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
-import type { DocumentFile, ReadOptions } from '../document-reader.ts';
-import { createReader, type Reader } from '../engine/create-reader.ts';
+import type { DocumentFile, Reader, ReadOptions } from '../document-reader.ts';
+import { createReader } from '../engine/create-reader.ts';
 import { createEngine, type DocumentText } from '../engine/engine.ts';
 import { MOST_THREADS } from '../engine/runtime.ts';
 import { inspectFile, isPhoto } from '../file-kind.ts';

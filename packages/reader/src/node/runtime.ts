@@ -1,11 +1,9 @@
 import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
 import type { Sharp } from 'sharp';
-import type { Picture, RgbaImage, Runtime, Size } from '../engine/runtime.ts';
+import { JPEG_QUALITY, type Picture, type RgbaImage, type Runtime, type Size } from '../engine/runtime.ts';
 import { LIMITS, refuseFile } from '../file-refusals.ts';
 import { loadAsset } from './assets.ts';
-
-const JPEG_QUALITY = 85;
 
 function damaged(): never {
   throw refuseFile.fileDamaged();

@@ -1,0 +1,57 @@
+import { type Bridge, createBridge } from '@bookkeeping/reader/remote/bridge';
+import type { Connect } from '@bookkeeping/reader/remote/messages';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReaderPage from './reader-page.tsx';
+
+interface Session {
+  /** A new key gives a new web view. */
+  readonly key: number;
+  readonly bridge: Bridge;
+  onKilled(): void;
+}
+
+const listeners = new Set<() => void>();
+let session: Session | undefined;
+let lastKey = 0;
+
+function show(next: Session | undefined): void {
+  session = next;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const connectWebView: Connect = (onReply) => {
+  const bridge = createBridge(onReply);
+  show({
+    key: ++lastKey,
+    bridge,
+    onKilled: () => onReply({ type: 'crash', message: 'the system ended its web view' }),
+  });
+  return { send: bridge.send, close: () => show(undefined) };
+};
+
+/** Hermes has no WebAssembly, so the reader runs in a hidden web view that exists only while it is needed. */
+export function ReaderHost(): ReactElement | null {
+  const shown = useSyncExternalStore(subscribe, () => session);
+  if (!shown) return null;
+  return (
+    <View style={styles.hidden} aria-hidden>
+      <ReaderPage
+        key={shown.key}
+        takeRequest={shown.bridge.takeRequest}
+        sendReply={shown.bridge.sendReply}
+        dom={{ onContentProcessDidTerminate: shown.onKilled, onRenderProcessGone: shown.onKilled }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not of zero size, since the system may suspend a web view that is not on the screen.
+  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0.01, pointerEvents: 'none' },
+});
