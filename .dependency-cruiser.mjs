@@ -22,7 +22,7 @@ const rules = [
   {
     name: 'packages-know-no-screens',
     from: { path: '^packages/' },
-    to: { path: 'node_modules/(react|react-native|react-dom|expo)(-[^/]+)?/' },
+    to: { path: 'node_modules/(react|expo)[-/]' },
   },
   {
     name: 'node-only-under-node',
