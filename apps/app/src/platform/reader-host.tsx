@@ -1,7 +1,8 @@
 import { type Bridge, createBridge } from '@bookkeeping/reader/remote/bridge';
 import type { Connect } from '@bookkeeping/reader/remote/messages';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from '../ui/store.ts';
 import ReaderPage from './reader-page.tsx';
 
 interface Session {
@@ -11,33 +12,22 @@ interface Session {
   onKilled(): void;
 }
 
-const listeners = new Set<() => void>();
-let session: Session | undefined;
+const session = createStore<Session | undefined>(undefined);
 let lastKey = 0;
-
-function show(next: Session | undefined): void {
-  session = next;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 export const connectWebView: Connect = (onReply) => {
   const bridge = createBridge(onReply);
-  show({
+  session.set({
     key: ++lastKey,
     bridge,
     onKilled: () => onReply({ type: 'crash', message: 'the system ended its web view' }),
   });
-  return { send: bridge.send, close: () => show(undefined) };
+  return { send: bridge.send, close: () => session.set(undefined) };
 };
 
 /** Hermes has no WebAssembly, so the reader runs in a hidden web view that exists only while it is needed. */
 export function ReaderHost(): ReactElement | null {
-  const shown = useSyncExternalStore(subscribe, () => session);
+  const shown = useStore(session);
   if (!shown) return null;
   return (
     <View style={styles.hidden} aria-hidden>
