@@ -1,7 +1,7 @@
 import type { Verification } from '../../entry/posting.ts';
 import { negate, type Ore } from '../../money.ts';
 import type { Phrase } from '../../phrase.ts';
-import type { ReportCell, ReportColumn } from '../report.ts';
+import type { ReportCell, ReportColumn, ReportLine, Wording } from '../report.ts';
 
 export const COLUMNS = {
   number: { heading: { sv: 'Ver.', en: 'Ver.' }, kind: 'code' },
@@ -29,4 +29,9 @@ export function debitAndCredit(amount: Ore): [debit: ReportCell, credit: ReportC
 /** The text, and the counterparty where the text does not name it. */
 export function describedAs({ text, counterparty }: Verification): string {
   return text.includes(counterparty) ? text : [text, counterparty].filter(Boolean).join(' · ');
+}
+
+/** A fact without a value is left out. */
+export function factLines(facts: readonly (readonly [label: Wording, value: Wording | undefined])[]): ReportLine[] {
+  return facts.flatMap(([label, value]) => (value === undefined ? [] : [{ cells: [label, value] }]));
 }
