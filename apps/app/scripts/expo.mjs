@@ -1,0 +1,7 @@
+// Runs Expo's command line with no network and no reports home, on any operating system.
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+process.exitCode = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], { env, stdio: 'inherit' }).status ?? 1;
