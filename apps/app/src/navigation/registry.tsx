@@ -1,4 +1,4 @@
-import { createContext, createElement, type ReactElement, useContext } from 'react';
+import { type Attributes, createContext, type ReactElement, useContext } from 'react';
 import { FailureBoundary } from './failure-boundary';
 import type { Feature, Part, Slots } from './feature';
 
@@ -20,7 +20,7 @@ export function Slot<Name extends keyof Slots>(props: { readonly name: Name } & 
     <>
       {useParts(props.name).map(({ Component }, index) => (
         <FailureBoundary key={index} inline>
-          {createElement<Slots[Name]>(Component, props)}
+          <Component {...(props as Slots[Name] & Attributes)} />
         </FailureBoundary>
       ))}
     </>
