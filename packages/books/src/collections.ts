@@ -27,6 +27,9 @@ export const COMPANY = defineCollection<Company>('company');
 /** The device that gives final numbers. */
 export const NUMBERING = defineCollection<{ readonly device: string }>('numbering');
 
+/** What people call each device, keyed by its id. */
+export const DEVICES = defineCollection<{ readonly name: string }>('devices');
+
 /** Keyed by `periodKey`. A year that holds entries exists whatever this says. */
 export const YEARS = defineCollection<{ readonly exists: boolean }>('years');
 

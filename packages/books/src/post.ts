@@ -7,16 +7,17 @@ import { refuse } from '@bookkeeping/ledger/entry/refusals';
 import { yearOf } from '@bookkeeping/ledger/fiscal-year';
 import { and, eq } from 'drizzle-orm';
 import type { Scope, Writing } from './books.ts';
-import { append } from './log/append.ts';
-import type { OnProgress } from './projection/postings.ts';
+import { devicesOf } from './device.ts';
+import { decideWaiting, giveNumber, queueEntry } from './numbering.ts';
+import type { OnProgress } from './projection/progress.ts';
 import { coverageOf } from './queries/acts.ts';
 import { checkFacts } from './queries/check-facts.ts';
 import { companyOf } from './queries/settings.ts';
-import { listYears, nextNumber } from './queries/years.ts';
+import { listYears } from './queries/years.ts';
 import { entries } from './storage/schema.ts';
 
 export interface EntryRequest {
-  /** Made by the caller, so that a double tap or a retry books once. */
+  /** Random, and made by the caller, so that a double tap or a retry books once. Never the same on two devices. */
   readonly id: string;
   readonly postings: readonly Posting[];
   /** A plain booking, unless given. */
@@ -40,14 +41,20 @@ async function freeze(scope: Scope, { id, postings, act = { kind: 'booking' }, y
   };
 }
 
-/** Checks an entry and books it under the next numbers, or throws the refusal. A repeated id does nothing. */
+/**
+ * Checks an entry and books it, or throws the refusal. A repeated id does nothing. On the numbering
+ * device its numbers are final; elsewhere it counts under preliminary ones until that device has seen it.
+ */
 export async function post(tx: Writing, request: EntryRequest, onProgress?: OnProgress): Promise<void> {
   const sameId = and(eq(entries.company, tx.companyId), eq(entries.id, request.id));
   if (await tx.db.select({ id: entries.id }).from(entries).where(sameId).get()) return;
+  const { own, numbering } = await devicesOf(tx);
+  if (own === numbering) await decideWaiting(tx);
   const entry = await freeze(tx, request);
   const refusal = checkEntry(entry, await checkFacts(tx, entry));
   if (refusal) throw refusal;
-  await append(tx, { type: 'number', firstNumber: await nextNumber(tx, entry.year), entry }, onProgress);
+  if (own === numbering) await giveNumber(tx, entry, own, onProgress);
+  else await queueEntry(tx, entry, onProgress);
 }
 
 /** The `covers` of a filing or a closing that posts these verifications. Take it together with the figures. */

@@ -14,6 +14,8 @@ import { defineRefusals, type Refusal } from './refusal.ts';
 
 export interface FiscalYear extends Period {
   readonly closed: boolean;
+  /** Emptied in favour of an overlapping year that another device made. It keeps its numbers and takes no more. */
+  readonly superseded?: boolean;
 }
 
 const LONGEST_YEAR_MONTHS = 18;
@@ -72,7 +74,7 @@ export function yearBefore(year: Period): Period {
 }
 
 export function yearOf<Year extends Period>(date: IsoDate, years: readonly Year[]): Year | undefined {
-  return years.find((year) => contains(year, date));
+  return years.find((year) => contains(year, date) && !('superseded' in year && year.superseded));
 }
 
 /** The year to offer for a date that lies outside all years: twelve months, in step with the nearest one. */

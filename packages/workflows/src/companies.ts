@@ -30,7 +30,7 @@ export async function foundCompany(tx: Writing, company: Company): Promise<void>
 
 /** Adds a fiscal year, unless exactly that year is there already. */
 export async function addYear(tx: Writing, year: Period): Promise<void> {
-  const years = await listYears(tx);
+  const years = (await listYears(tx)).filter(({ superseded }) => !superseded);
   if (years.some((other) => periodKey(other) === periodKey(year))) return;
   const refusal = checkYear(year, (await companyOf(tx)).form, years);
   if (refusal) throw refusal;

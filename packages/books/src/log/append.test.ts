@@ -13,6 +13,7 @@ import type { Books } from '../books.ts';
 import { ACCOUNTS } from '../collections.ts';
 import { listItems } from '../items.ts';
 import { openLibrary } from '../library.ts';
+import { receive } from '../mirror/receive.ts';
 import { DATABASE_FILE, openNodeHost } from '../node/host.ts';
 import { openMemoryHost } from '../node/memory-host.ts';
 import { movements } from '../queries/balances.ts';
@@ -21,7 +22,6 @@ import { holdersOf } from '../queries/holders.ts';
 import { companyOf } from '../queries/settings.ts';
 import { listVerifications } from '../queries/verifications.ts';
 import { listYears } from '../queries/years.ts';
-import { replay } from './append.ts';
 
 const SOURCES = ['papers:a', 'papers:b', 'papers:c'];
 const text = fc.string({ unit: 'grapheme', maxLength: 20 });
@@ -71,10 +71,11 @@ describe('the log', () => {
         for (const [index, next] of steps.entries()) {
           await take(books, next, `undo-${index}`).catch((error) => expect(isRefusal(error)).toBe(true));
         }
-        const texts = (await recordTexts(books)).map((record) => record.text);
+        const texts = (await recordTexts(books)).map((record) => ({ ...JSON.parse(record.text), ...record }));
         if (backwards) texts.reverse();
         const copy = (await openLibrary(openMemoryHost())).books(books.companyId);
-        await copy.write((tx) => replay(tx, [...texts, ...texts]));
+        for (const record of texts) await copy.write((tx) => receive(tx, [record]));
+        await copy.write((tx) => receive(tx, texts));
         const original = await everything(books);
         expect(await everything(copy)).toEqual(original);
         expect(original.verifications.map(({ number }) => number)).toEqual(original.verifications.map((_, i) => i + 1));
@@ -102,13 +103,13 @@ describe('the database file', () => {
     return { folder, library, books, outsider: new DatabaseSync(join(folder, DATABASE_FILE)) };
   }
 
-  it.each(['verifications', 'entries', 'records'])('refuses SQL that would change %s', async (table) => {
+  it.each(['verifications', 'entries', 'decisions', 'records'])('refuses SQL that would change %s', async (table) => {
     const { books, outsider } = await booksOnDisk();
     const before = await everything(books);
     const columns = outsider.prepare(`select name from pragma_table_info('${table}')`).all();
     const others = columns.slice(1).map(({ name }) => name);
     for (const statement of [
-      `update ${table} set company = 'x'`,
+      `update ${table} set position = 99`,
       `delete from ${table}`,
       `insert or replace into ${table} select * from ${table}`,
       `replace into ${table} (${others}) select ${others} from ${table}`,
@@ -116,6 +117,16 @@ describe('the database file', () => {
       expect(() => outsider.exec(statement)).toThrow('cannot be changed');
     }
     expect(await everything(books)).toEqual(before);
+  });
+
+  it.each([
+    'update placements set first_number = 7',
+    "update placements set state = 'returned'",
+    'delete from placements',
+    'delete from listing',
+  ])('refuses %s', async (statement) => {
+    const { outsider } = await booksOnDisk();
+    expect(() => outsider.exec(statement)).toThrow('cannot be changed');
   });
 
   it('is refused untouched when a newer version wrote it', async () => {

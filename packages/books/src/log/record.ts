@@ -1,4 +1,5 @@
 import type { Entry } from '@bookkeeping/ledger/entry/entry';
+import type { Phrase } from '@bookkeeping/ledger/phrase';
 
 export const RECORD_VERSION = 1;
 
@@ -22,10 +23,28 @@ export interface NumberBody {
   readonly entry: Entry;
 }
 
-export type RecordBody = FieldsBody | NumberBody;
+/** An approved entry that waits for the numbering device. */
+export interface WaitingBody {
+  readonly type: 'waiting';
+  readonly entry: Entry;
+}
+
+export interface ReturnReason {
+  readonly reason: string;
+  readonly phrase: Phrase;
+}
+
+/** Turns a waiting entry down. A number from any device beats it. */
+export interface ReturnBody extends ReturnReason {
+  readonly type: 'return';
+  readonly entry: Entry;
+}
+
+export type EntryBody = WaitingBody | NumberBody | ReturnBody;
+export type RecordBody = FieldsBody | EntryBody;
 
 /** One lasting change. Its identity is the SHA-256 of its JSON text. */
-export interface LogRecord {
+export interface LogRecord<Body extends RecordBody = RecordBody> {
   readonly version: number;
   readonly company: string;
   readonly device: string;
@@ -37,11 +56,15 @@ export interface LogRecord {
   readonly stamp: number;
   /** An ISO instant, for people only. */
   readonly time: string;
-  readonly body: RecordBody;
+  readonly body: Body;
 }
 
-export interface HashedRecord extends LogRecord {
+export interface HashedRecord<Body extends RecordBody = RecordBody> extends LogRecord<Body> {
   readonly hash: string;
+}
+
+export interface StoredRecord extends HashedRecord {
+  readonly text: string;
 }
 
 /** Sorts as "later" is meant everywhere: by stamp, then by hash. */

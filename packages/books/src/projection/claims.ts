@@ -1,40 +1,75 @@
 import { actSources, type Entry } from '@bookkeeping/ledger/entry/entry';
-import { postingSources, type Source } from '@bookkeeping/ledger/entry/posting';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { cancelledBy, postingSources, type Source } from '@bookkeeping/ledger/entry/posting';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Writing } from '../books.ts';
-import { holdersOf } from '../queries/holders.ts';
-import { selectRows } from '../storage/bulk.ts';
-import { claims, items } from '../storage/schema.ts';
+import { cancellerOf } from '../queries/holders.ts';
+import { anyOf, inParts, selectRows } from '../storage/bulk.ts';
 
-async function sourceChanged(tx: Writing, source: Source): Promise<void> {
-  const colon = source.indexOf(':');
-  const [collection, key] = [source.slice(0, colon), source.slice(colon + 1)];
-  if (collection === 'verifications') return settleStanding(tx, key);
-  await tx.db
-    .update(items)
-    .set({
-      booked: sql`exists (select 1 from claims where company = ${tx.companyId} and source = ${source} and standing)`,
-    })
-    .where(and(eq(items.company, tx.companyId), eq(items.collection, collection), eq(items.key, key)));
+type Claim = [source: Source, holder: string];
+
+/** Real chains of reversals are a few links long. Only a forged ring would go on. */
+const LONGEST_CHAIN = 1000;
+
+function claimsOf(entries: readonly Entry[]): Claim[] {
+  return entries.flatMap((entry) => [
+    ...actSources(entry).map((source): Claim => [source, entry.id]),
+    ...entry.postings.flatMap((posting) => postingSources(posting).map((source): Claim => [source, posting.id])),
+  ]);
 }
 
-/** A verification stands unless a standing one reverses it. A change ripples to all that it has booked. */
-async function settleStanding(tx: Writing, holder: string): Promise<void> {
-  const standing = (await holdersOf(tx, [`verifications:${holder}`])).size === 0;
-  const changed = await tx.db
-    .update(claims)
-    .set({ standing })
-    .where(and(eq(claims.company, tx.companyId), eq(claims.holder, holder), ne(claims.standing, standing)))
-    .returning({ source: claims.source });
-  for (const { source } of changed) await sourceChanged(tx, source);
+/** A verification stands unless a standing one reverses it, so a change ripples down the chain. */
+async function settleStanding({ db, companyId }: Writing, holders: readonly string[]): Promise<Source[]> {
+  const changed: Source[][] = [];
+  const stands = sql`(${cancellerOf(companyId, sql`claims.holder`)} is null)`;
+  let unsure = holders;
+  while (unsure.length > 0 && changed.length < LONGEST_CHAIN) {
+    const rows = await db.values<[Source]>(sql`
+      update claims indexed by claims_by_holder set standing = ${stands}
+      where company = ${companyId} and holder in ${anyOf(unsure)} and standing <> ${stands} returning source`);
+    changed.push(rows.flat());
+    unsure = rows.flatMap(([source]) => cancelledBy(source) ?? []);
+  }
+  return changed.flat();
 }
 
-export async function applyClaims(tx: Writing, entry: Entry): Promise<void> {
-  const rows = [
-    ...actSources(entry).map((source) => [source, entry.id, 0] as const),
-    ...entry.postings.flatMap((posting) => postingSources(posting).map((source) => [source, posting.id, 0] as const)),
-  ];
-  if (rows.length === 0) return;
-  await tx.db.run(sql`insert into claims (company, source, holder, standing) ${selectRows(tx.companyId, rows)}`);
-  for (const holder of new Set(rows.map(([, holder]) => holder))) await settleStanding(tx, holder);
+/** Brings each source's item, and the list of contested sources, in line with its standing claims. */
+async function markSources({ db, companyId }: Writing, sources: readonly Source[]): Promise<void> {
+  const holders = (source: string): SQL =>
+    sql`(select count(*) from claims where claims.company = ${companyId} and claims.source = ${sql.raw(source)} and standing)`;
+  for (const part of inParts([...new Set(sources)])) {
+    const keys = part.map((source) => [source.slice(0, source.indexOf(':')), source.slice(source.indexOf(':') + 1)]);
+    await db.run(sql`
+      with wanted (company, collection, key) as (${selectRows(keys, companyId)})
+      update items set booked = ${holders("items.collection || ':' || items.key")} > 0
+      where rowid in (select items.rowid from wanted cross join items using (company, collection, key))`);
+    await db.run(sql`
+      insert or ignore into contested (company, source)
+      select ${companyId}, value from ${anyOf(part)} where ${holders('value')} > 1`);
+  }
+  await db.run(sql`delete from contested where company = ${companyId} and ${holders('contested.source')} < 2`);
+}
+
+export async function addClaims(tx: Writing, entries: readonly Entry[]): Promise<void> {
+  const claims = claimsOf(entries);
+  if (claims.length === 0) return;
+  for (const part of inParts(claims)) {
+    const rows = part.map((claim) => [...claim, 0]);
+    await tx.db.run(
+      sql`insert or ignore into claims (company, source, holder, standing) ${selectRows(rows, tx.companyId)}`,
+    );
+  }
+  const holders = claims.map(([, holder]) => holder);
+  await markSources(tx, await settleStanding(tx, holders));
+}
+
+export async function removeClaims(tx: Writing, entries: readonly Entry[]): Promise<void> {
+  const claims = claimsOf(entries);
+  if (claims.length === 0) return;
+  const holders = claims.map(([, holder]) => holder);
+  await tx.db.run(
+    sql`delete from claims indexed by claims_by_holder where company = ${tx.companyId} and holder in ${anyOf(holders)}`,
+  );
+  const sources = claims.map(([source]) => source);
+  const freed = sources.flatMap((source) => cancelledBy(source) ?? []);
+  await markSources(tx, [...sources, ...(await settleStanding(tx, freed))]);
 }

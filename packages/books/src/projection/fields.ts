@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Writing } from '../books.ts';
 import { type FieldChange, type FieldsBody, type HashedRecord, orderKey } from '../log/record.ts';
-import { anyOf, selectRows } from '../storage/bulk.ts';
+import { anyOf, inParts, selectRows } from '../storage/bulk.ts';
 import { items } from '../storage/schema.ts';
 
 interface Merged {
@@ -9,7 +9,11 @@ interface Merged {
   readonly written: Record<string, string>;
 }
 
-function merge(item: Merged, change: FieldChange, order: string): void {
+interface OrderedChange extends FieldChange {
+  readonly order: string;
+}
+
+function merge(item: Merged, { order, ...change }: OrderedChange): void {
   for (const field of [...Object.keys(change.fields), ...(change.cleared ?? [])]) {
     if ((item.written[field] ?? '') > order) continue;
     item.written[field] = order;
@@ -17,7 +21,7 @@ function merge(item: Merged, change: FieldChange, order: string): void {
   }
 }
 
-async function applyTo(tx: Writing, collection: string, changes: FieldChange[], order: string): Promise<void> {
+async function applyTo(tx: Writing, collection: string, changes: readonly OrderedChange[]): Promise<void> {
   const { db, companyId } = tx;
   const keys = anyOf(changes.map((change) => change.key));
   const stored = await db
@@ -27,7 +31,7 @@ async function applyTo(tx: Writing, collection: string, changes: FieldChange[], 
   const merged = new Map<string, Merged>(stored.map((item) => [item.key, item]));
   for (const change of changes) {
     const item = merged.get(change.key) ?? { value: {}, written: {} };
-    merge(item, change, order);
+    merge(item, change);
     merged.set(change.key, item);
   }
   const rows = [...merged].map(([key, { value, written }]) => [
@@ -37,7 +41,7 @@ async function applyTo(tx: Writing, collection: string, changes: FieldChange[], 
     JSON.stringify(value),
   ]);
   await db.run(sql`
-    with merged (company, key, status, written, value) as (${selectRows(companyId, rows)})
+    with merged (company, key, status, written, value) as (${selectRows(rows, companyId)})
     insert into items (company, collection, key, booked, status, written, value)
     select company, ${collection}, key, exists (
       select 1 from claims where claims.company = merged.company and source = ${collection} || ':' || key and standing
@@ -46,9 +50,13 @@ async function applyTo(tx: Writing, collection: string, changes: FieldChange[], 
 }
 
 /** The later write of each field wins, in whatever order the records come. */
-export async function applyFields(tx: Writing, record: HashedRecord, { changes }: FieldsBody): Promise<void> {
+export async function applyFields(tx: Writing, records: readonly HashedRecord<FieldsBody>[]): Promise<void> {
+  const changes = records.flatMap((record) => {
+    const order = orderKey(record);
+    return record.body.changes.map((change) => ({ ...change, order }));
+  });
   for (const collection of new Set(changes.map((change) => change.collection))) {
     const own = changes.filter((change) => change.collection === collection);
-    await applyTo(tx, collection, own, orderKey(record));
+    for (const part of inParts(own)) await applyTo(tx, collection, part);
   }
 }

@@ -3,30 +3,42 @@ import { type Coverage, sameCoverage } from '@bookkeeping/ledger/entry/coverage'
 import type { Act, Entry } from '@bookkeeping/ledger/entry/entry';
 import { and, between, count, eq, inArray, sql } from 'drizzle-orm';
 import type { Scope } from '../books.ts';
-import { days, entries } from '../storage/schema.ts';
+import { days, type EntryState, entries, placements } from '../storage/schema.ts';
+import { hasClash } from './clashes.ts';
+import { cancellerOf } from './holders.ts';
 
 /** A booked entry without its verifications. */
 export type BookedAct<Kind extends Act['kind']> = Kind extends unknown
   ? Omit<Entry, 'postings' | 'act'> & { readonly act: Extract<Act, { kind: Kind }> }
   : never;
 
-/** Earliest first. */
+export const COUNTED_STATES: EntryState[] = ['numbered', 'preliminary'];
+
+/** Those that count and have not been undone, earliest first. */
 export async function listActs<Kind extends Exclude<Act['kind'], 'booking'>>(
   { db, companyId }: Scope,
   kinds: readonly Kind[],
 ): Promise<BookedAct<Kind>[]> {
   const rows = await db
-    .select()
-    .from(entries)
-    .where(and(eq(entries.company, companyId), inArray(entries.kind, [...kinds])))
-    .orderBy(entries.stamp, entries.record);
-  return rows.map(({ id, year, act, registeredAt, registeredBy }) => ({
-    id,
-    year: periodFromKey(year),
-    act,
-    registeredAt,
-    registeredBy,
-  })) as BookedAct<Kind>[];
+    .select({
+      id: entries.id,
+      year: entries.year,
+      act: entries.act,
+      registeredAt: entries.registeredAt,
+      registeredBy: entries.registeredBy,
+    })
+    .from(placements)
+    .innerJoin(entries, eq(entries.position, placements.entry))
+    .where(
+      and(
+        eq(placements.company, companyId),
+        inArray(placements.state, COUNTED_STATES),
+        inArray(placements.kind, [...kinds]),
+        sql`${cancellerOf(companyId, entries.id)} is null`,
+      ),
+    )
+    .orderBy(placements.state, placements.stamp, placements.record);
+  return rows.map((row) => ({ ...row, year: periodFromKey(row.year) })) as BookedAct<Kind>[];
 }
 
 /** What a filing or a closing of the period would cover now. */
@@ -40,16 +52,18 @@ export async function coverageOf(scope: Scope, kind: 'filing' | 'closing', perio
   return { count: row?.count ?? 0, checksum: row?.checksum ?? 0 };
 }
 
-/** Whether nothing has been added to the period since it was filed or closed. */
+/** Whether nothing has been added to the period since it was filed or closed, and nothing in it clashes. */
 export async function holds(scope: Scope, { act, year }: BookedAct<'filing' | 'closing'>): Promise<boolean> {
-  return sameCoverage(await coverageOf(scope, act.kind, act.kind === 'filing' ? act.period : year), act.covers);
+  const period = act.kind === 'filing' ? act.period : year;
+  return sameCoverage(await coverageOf(scope, act.kind, period), act.covers) && !(await hasClash(scope, period));
 }
 
-/** The keys of the years whose closing holds. */
-export async function closedYears(scope: Scope): Promise<Set<string>> {
+/** The keys of the years whose closing holds: among all years, or only for the one given. */
+export async function closedYears(scope: Scope, only?: Period): Promise<Set<string>> {
   const closed = new Set<string>();
   for (const closing of await listActs(scope, ['closing'])) {
-    if (await holds(scope, closing)) closed.add(periodKey(closing.year));
+    const year = periodKey(closing.year);
+    if ((!only || year === periodKey(only)) && (await holds(scope, closing))) closed.add(year);
   }
   return closed;
 }
@@ -58,8 +72,15 @@ export async function closedYears(scope: Scope): Promise<Set<string>> {
 export async function quotaUsed({ db, companyId }: Scope, month: string): Promise<number> {
   const row = await db
     .select({ count: count() })
-    .from(entries)
-    .where(and(eq(entries.company, companyId), eq(entries.quotaMonth, month)))
+    .from(placements)
+    .where(
+      and(
+        eq(placements.company, companyId),
+        inArray(placements.state, COUNTED_STATES),
+        eq(placements.kind, 'booking'),
+        eq(placements.quotaMonth, month),
+      ),
+    )
     .get();
   return row?.count ?? 0;
 }

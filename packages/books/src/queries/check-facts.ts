@@ -1,17 +1,18 @@
 import { overlaps, type Period, periodFromKey, periodKey } from '@bookkeeping/ledger/dates';
 import { type CheckFacts, correctedIds, entrySources } from '@bookkeeping/ledger/entry/check';
 import type { Entry } from '@bookkeeping/ledger/entry/entry';
+import { cancelling } from '@bookkeeping/ledger/entry/posting';
 import type { Scope } from '../books.ts';
 import { closedYears, coverageOf } from './acts.ts';
+import { hasClash, hasStanding } from './clashes.ts';
 import { holdersOf } from './holders.ts';
-import { getVerifications, listVerifications } from './verifications.ts';
-import { listSeries } from './years.ts';
+import { usedYears } from './series.ts';
+import { getVerifications } from './verifications.ts';
 
 async function overlappingYear(scope: Scope, year: Period): Promise<Period | undefined> {
-  const others = (await listSeries(scope)).filter((line) => line.year !== periodKey(year));
-  for (const other of others.map((line) => periodFromKey(line.year)).filter((other) => overlaps(other, year))) {
-    const booked = await listVerifications(scope, { year: other });
-    if (booked.some(({ reverses, reversedBy }) => !reverses && !reversedBy)) return other;
+  for (const other of (await usedYears(scope)).keys()) {
+    const period = periodFromKey(other);
+    if (other !== periodKey(year) && overlaps(period, year) && (await hasStanding(scope, period))) return period;
   }
   return undefined;
 }
@@ -20,11 +21,11 @@ async function corrected(scope: Scope, entry: Entry): Promise<CheckFacts['correc
   const targets = await getVerifications(scope, correctedIds(entry));
   const reversals = await holdersOf(
     scope,
-    targets.flatMap(({ reverses }) => (reverses ? `verifications:${reverses}` : [])),
+    targets.flatMap(({ reverses }) => (reverses ? cancelling(reverses) : [])),
   );
   return new Map(
     targets.map(({ id, reverses }) => {
-      const others = reversals.get(`verifications:${reverses}`)?.filter((holder) => holder !== id) ?? [];
+      const others = reversals.get(cancelling(reverses ?? ''))?.filter((holder) => holder !== id) ?? [];
       return [id, { isOnlyReversal: reverses !== undefined && others.length === 0 }];
     }),
   );
@@ -32,12 +33,15 @@ async function corrected(scope: Scope, entry: Entry): Promise<CheckFacts['correc
 
 export async function checkFacts(scope: Scope, entry: Entry): Promise<CheckFacts> {
   const { act, year } = entry;
-  const covering = act.kind === 'filing' || act.kind === 'closing';
+  const period = act.kind === 'filing' ? act.period : year;
   return {
-    yearClosed: (await closedYears(scope)).has(periodKey(year)),
+    yearClosed: (await closedYears(scope, year)).has(periodKey(year)),
     corrected: await corrected(scope, entry),
     holders: await holdersOf(scope, entrySources(entry)),
     overlappingYear: await overlappingYear(scope, year),
-    coverage: covering ? await coverageOf(scope, act.kind, act.kind === 'filing' ? act.period : year) : undefined,
+    ...((act.kind === 'filing' || act.kind === 'closing') && {
+      coverage: await coverageOf(scope, act.kind, period),
+      periodClashes: await hasClash(scope, period),
+    }),
   };
 }

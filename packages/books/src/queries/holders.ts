@@ -1,8 +1,15 @@
-import type { Source } from '@bookkeeping/ledger/entry/posting';
-import { and, eq, sql } from 'drizzle-orm';
+import { cancelling, type Source } from '@bookkeeping/ledger/entry/posting';
+import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Scope } from '../books.ts';
 import { anyOf } from '../storage/bulk.ts';
 import { claims } from '../storage/schema.ts';
+
+/** For use in a query: the standing verification or entry that cancels the one with this id, or null. */
+export function cancellerOf(companyId: string, id: SQLWrapper): SQL<string | null> {
+  return sql`(
+    select min(canceller.holder) from claims as canceller
+    where canceller.company = ${companyId} and canceller.source = ${cancelling('')} || ${id} and canceller.standing)`;
+}
 
 /** For each source that is booked: the ids of the standing verifications, or entries, that have it. */
 export async function holdersOf(scope: Scope, sources: readonly Source[]): Promise<Map<Source, string[]>> {

@@ -5,7 +5,7 @@ import { isAmount } from '../money.ts';
 import type { Refusal } from '../refusal.ts';
 import { type Coverage, coverAlso, sameCoverage } from './coverage.ts';
 import { actSources, type Entry, statedOpening } from './entry.ts';
-import { affectsVat, type Posting, postingSources, type Source } from './posting.ts';
+import { affectsVat, cancelledBy, type Posting, postingSources, type Source } from './posting.ts';
 import { refuse } from './refusals.ts';
 import { difference, type Row } from './row.ts';
 
@@ -20,6 +20,7 @@ export interface CheckFacts {
   readonly overlappingYear?: Period;
   /** For a filing or a closing: what its period holds now. */
   readonly coverage?: Coverage;
+  readonly periodClashes?: boolean;
 }
 
 function checkAmounts(rows: readonly Row[]): Refusal | undefined {
@@ -77,7 +78,7 @@ function checkSources(entry: Entry, facts: CheckFacts): Refusal | undefined {
   const seen = new Set<Source>();
   for (const source of entrySources(entry)) {
     if (seen.has(source) || facts.holders.get(source)?.some((holder) => !reversedHere.has(holder))) {
-      return source.startsWith('verifications:') ? refuse.alreadyCorrected() : refuse.alreadyBooked();
+      return cancelledBy(source) ? refuse.alreadyCorrected() : refuse.alreadyBooked();
     }
     seen.add(source);
   }
@@ -91,6 +92,7 @@ export function coveredPostings(kind: 'filing' | 'closing', postings: readonly P
 
 function checkHolds({ act, postings, year }: Entry, facts: CheckFacts): Refusal | undefined {
   if (act.kind !== 'filing' && act.kind !== 'closing') return undefined;
+  if (facts.periodClashes) return refuse.periodClashes();
   const own = coveredPostings(act.kind, postings, act.kind === 'filing' ? act.period : year);
   const holds = facts.coverage && sameCoverage(coverAlso(facts.coverage, own), act.covers);
   return holds ? undefined : refuse.periodChanged();
@@ -99,7 +101,7 @@ function checkHolds({ act, postings, year }: Entry, facts: CheckFacts): Refusal 
 /** The one check behind Approve, preliminary numbers and decisions. */
 export function checkEntry(entry: Entry, facts: CheckFacts): Refusal | undefined {
   const onlyFiles = entry.act.kind === 'filing' && entry.postings.length === 0;
-  const onlyReverses = entry.postings.every((posting) => posting.reverses);
+  const onlyReverses = !statedOpening(entry.act) && entry.postings.every((posting) => posting.reverses);
   return (
     checkShape(entry) ??
     (facts.yearClosed && !onlyFiles ? refuse.yearClosed(entry.year) : undefined) ??

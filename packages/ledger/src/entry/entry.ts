@@ -1,7 +1,7 @@
 import type { Balances } from '../balances.ts';
 import { type Period, periodKey } from '../dates.ts';
 import type { Coverage } from './coverage.ts';
-import type { Posting, Source } from './posting.ts';
+import { cancelling, type Posting, type Source } from './posting.ts';
 
 /** Opening balances that were typed or imported. Without `balances`, they follow from the year before again. */
 export interface StatedOpening {
@@ -27,7 +27,9 @@ export type Act =
       readonly boxes: Readonly<Record<string, number>>;
       readonly covers: Coverage;
     }
-  | { readonly kind: 'closing'; readonly covers: Coverage };
+  | { readonly kind: 'closing'; readonly covers: Coverage }
+  /** Mends a clash: cancels another entry as a whole, with a reversal of each of its verifications. */
+  | { readonly kind: 'undo'; readonly undoes: string };
 
 /** A frozen change that needs one order among devices. All of it is booked, or none. */
 export interface Entry {
@@ -49,6 +51,7 @@ export function actSources({ act, year }: Entry): Source[] {
   const opening = statedOpening(act);
   return [
     ...(act.kind === 'import' ? [`imports:${act.fingerprint}`] : []),
+    ...(act.kind === 'undo' ? [cancelling(act.undoes)] : []),
     ...(opening ? [`openings:${periodKey(year)}:${opening.replaces ?? 'first'}`] : []),
   ];
 }

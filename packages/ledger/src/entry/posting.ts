@@ -38,14 +38,19 @@ export interface Posting {
   readonly details?: PostingDetails;
 }
 
-export interface Verification extends Posting {
-  readonly entryId: string;
-  readonly year: Period;
+export interface VerificationNumber {
   /** "A" while the year has one series, else the numbering device's code. */
   readonly series: string;
   readonly number: number;
-  /** The number as people see it: "12", or "K7 12" in a year with several series. */
+  /** The number as people see it: "12", or "K7F2 12" in a year with several series. */
   readonly label: string;
+}
+
+export interface Verification extends Posting, VerificationNumber {
+  readonly entryId: string;
+  readonly year: Period;
+  /** Numbers that other devices gave it later. Those are only references: it counts once. */
+  readonly otherNumbers?: readonly VerificationNumber[];
   /** Waiting for the numbering device, so its number may still change. */
   readonly preliminary: boolean;
   /** The standing verification that cancels this one. */
@@ -65,8 +70,17 @@ export function affectsVat(posting: Posting): boolean {
   return posting.kind === 'vatSettlement' || posting.rows.some((row) => row.vatBox !== undefined);
 }
 
-/** A reversal also books the verification that it cancels, so a second reversal is refused. */
+/** What a reversal books: the verification or entry that it cancels. So a second reversal is refused. */
+export function cancelling(id: string): Source {
+  return `verifications:${id}`;
+}
+
+/** The id that a source cancels, if it is that kind of source. */
+export function cancelledBy(source: Source): string | undefined {
+  return source.startsWith(cancelling('')) ? source.slice(cancelling('').length) : undefined;
+}
+
 export function postingSources(posting: Posting): readonly Source[] {
   const own = posting.sources ?? [];
-  return posting.reverses ? [...own, `verifications:${posting.reverses}`] : own;
+  return posting.reverses ? [...own, cancelling(posting.reverses)] : own;
 }

@@ -46,6 +46,10 @@ export const refuse = defineRefusals({
     sv: `Året krockar med räkenskapsåret ${yearName(other)}, som redan har verifikationer.`,
     en: `The year overlaps the fiscal year ${yearName(other)}, which already has verifications.`,
   }),
+  periodClashes: () => ({
+    sv: 'Något i perioden är bokfört på två enheter. Rätta det först.',
+    en: 'Something in the period has been booked on two devices. Mend that first.',
+  }),
   periodChanged: () => ({
     sv: 'Perioden har ändrats sedan siffrorna togs fram. Gå igenom dem igen.',
     en: 'The period has changed since the figures were made. Go through them again.',
