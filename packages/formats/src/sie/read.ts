@@ -1,4 +1,5 @@
 import type { IsoDate } from '@bookkeeping/ledger/dates';
+import { sum } from '@bookkeeping/ledger/money';
 import { addToChecksum, matchesChecksum } from './checksum.ts';
 import { decodeSie } from './encoding.ts';
 import { type Field, splitFields, textAt } from './fields.ts';
@@ -103,9 +104,23 @@ function readLine(reading: Reading, content: string, line: number): void {
   }
 }
 
-/** Editors drop the last line end, so a last line without one is trusted if nothing can be missing from it. */
+/** Fortnox and many editors write no last line end, so its absence alone does not show a cut. */
 function looksWhole(lastLine: string): boolean {
   return /^\}?$|^#KSUMMA\s+-?\d+$|^#(?!VER|TRANS)\w+\s.*(\.\d\d(\s+\S+)?|\S")$/i.test(lastLine.slice(0, 500));
+}
+
+/** An amount without decimals may have lost digits, but then the year no longer adds up. */
+function addsUp(file: SieFile): boolean {
+  const closing = sum(new Map([...file.results, ...file.closing]).values());
+  return file.closing.size > 0 && closing === sum(file.opening.values());
+}
+
+function readLastLine(reading: Reading, content: string, line: number): void {
+  const whole = looksWhole(content);
+  if (!whole && !/^#\w+\s.*\s-?\d+(\.\d)?$/.test(content.slice(0, 500))) throw refuse.sieCutOff(line);
+  if (!whole && reading.file.type === 4) throw refuse.sieCutOff(line);
+  readLine(reading, content, line);
+  if (!whole && !addsUp(reading.file)) throw refuse.sieCutOff(line);
 }
 
 /** Reads SIE types 1 to 4. `pause` is awaited now and then with the share that is read, and may throw to stop. */
@@ -121,8 +136,8 @@ export async function readSie(bytes: Uint8Array, pause?: (share: number) => Prom
     const end = lineEnd === -1 ? text.length : lineEnd;
     const content = text.slice(start, end).trim();
     line++;
-    if (lineEnd === -1 && !looksWhole(content)) throw refuse.sieCutOff(line);
-    readLine(reading, content, line);
+    if (lineEnd === -1) readLastLine(reading, content, line);
+    else readLine(reading, content, line);
     start = end + 1;
     if (line % LINES_PER_PAUSE === 0) await pause?.(end / text.length);
   }

@@ -12,9 +12,9 @@ export interface Incoming {
   readonly rows: readonly Row[];
 }
 
-/** "A 3", as the other program showed it. */
-export function referenceOf({ series, number }: Pick<Origin, 'series' | 'number'>): string {
-  return `${series} ${number}`.trim();
+/** "A 3", as the other program showed it, or the date when it had no number. */
+export function nameOf({ series, number, date }: Pick<Origin, 'series' | 'number'> & Pick<Incoming, 'date'>): string {
+  return number === '' ? date : `${series} ${number}`.trim();
 }
 
 export function between(account: number, first: number, last: number): boolean {

@@ -10,8 +10,8 @@ import { buildChart, type Chart } from '@bookkeeping/ledger/chart/chart';
 import { accountsSoldWithVat, namesAgree, proposeVatBox } from '@bookkeeping/ledger/imported/accounts';
 import { textSkeleton } from '@bookkeeping/ledger/imported/texts';
 import type { Incoming } from '@bookkeeping/ledger/imported/verification';
+import { defineFindings, type Finding, listed } from '../finding.ts';
 import type { ImportChoices } from './choices.ts';
-import { defineFindings, type Finding, listed } from './finding.ts';
 import type { SieSource } from './source.ts';
 
 const stop = defineFindings('stop', {

@@ -4,7 +4,7 @@ import { formatIdentityNumber, parseIdentityNumber } from '@bookkeeping/ledger/i
 import { textSkeleton } from '@bookkeeping/ledger/imported/texts';
 import { between } from '@bookkeeping/ledger/imported/verification';
 import { vendorKey } from '@bookkeeping/ledger/text';
-import { defineFindings, type Finding } from './finding.ts';
+import { defineFindings, type Finding } from '../finding.ts';
 import type { SieSource } from './source.ts';
 
 const stop = defineFindings('stop', {

@@ -1,7 +1,8 @@
 import type { Gap, Mismatch, SieFigures } from '@bookkeeping/formats/sie/figures';
 import type { SieVerification } from '@bookkeeping/formats/sie/file';
+import { nameOf } from '@bookkeeping/ledger/imported/verification';
 import { formatAmount, formatMoney } from '@bookkeeping/ledger/money';
-import { defineFindings, type Finding, listed, nameOf } from './finding.ts';
+import { defineFindings, type Finding, listed } from '../finding.ts';
 import type { SieSource } from './source.ts';
 
 const stop = defineFindings('stop', {

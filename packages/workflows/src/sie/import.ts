@@ -13,8 +13,8 @@ import { parseIdentityNumber } from '@bookkeeping/ledger/identity';
 import { counterpartyIn, splitCounterparty } from '@bookkeeping/ledger/imported/texts';
 import { kindAndRows } from '@bookkeeping/ledger/imported/to-posting';
 import type { Incoming } from '@bookkeeping/ledger/imported/verification';
-import { Refusal } from '@bookkeeping/ledger/refusal';
 import { booksFor, foundCompany } from '../companies.ts';
+import { refuseIfStopped } from '../finding.ts';
 import type { ImportChoices, Pause } from './choices.ts';
 import { type ImportPlan, planImport, type YearImport } from './plan.ts';
 import type { SieSource } from './source.ts';
@@ -27,12 +27,6 @@ const PREPARING = 0.2;
 export interface Imported {
   readonly books: Books;
   readonly plan: ImportPlan;
-}
-
-/** Throws what stops the import, if anything does. */
-export function assertImportable({ findings }: ImportPlan): void {
-  const first = findings.find(({ severity }) => severity === 'stop');
-  if (first) throw new Refusal(first.code, first.message);
 }
 
 /** The same on any device that imports the same news into the same books, so that doing so twice shows as a clash. */
@@ -88,7 +82,7 @@ async function postYear(
 }
 
 async function store(tx: Writing, source: SieSource, plan: ImportPlan, pause?: Pause): Promise<void> {
-  assertImportable(plan);
+  refuseIfStopped(plan.findings);
   if (plan.isNewCompany) await foundCompany(tx, plan.company);
   await setFields(tx, [
     ...plan.years.removed.map((year) => change(YEARS, periodKey(year), { exists: false })),

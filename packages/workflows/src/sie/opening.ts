@@ -15,9 +15,9 @@ import {
   explainDifference,
 } from '@bookkeeping/ledger/imported/opening';
 import { formatAmount, formatMoney } from '@bookkeeping/ledger/money';
+import { defineFindings, type Finding, listed } from '../finding.ts';
 import { type AccountNumbers, toBalances } from './accounts.ts';
 import type { ImportChoices } from './choices.ts';
-import { defineFindings, type Finding, listed } from './finding.ts';
 
 export const listChanges = (changes: readonly BalanceChange[]): string =>
   listed(changes, ({ account, from, to }) => `${account} (${formatAmount(to - from)})`);

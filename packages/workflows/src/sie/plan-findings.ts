@@ -2,7 +2,8 @@ import type { Period } from '@bookkeeping/ledger/dates';
 import { yearName } from '@bookkeeping/ledger/fiscal-year';
 import type { Pair } from '@bookkeeping/ledger/imported/match';
 import type { Incoming } from '@bookkeeping/ledger/imported/verification';
-import { defineFindings, listed, nameOf } from './finding.ts';
+import { nameOf } from '@bookkeeping/ledger/imported/verification';
+import { defineFindings, listed } from '../finding.ts';
 
 const names = (verifications: readonly Incoming[]): string =>
   listed(verifications, ({ origin, date }) => nameOf({ ...origin, date }));

@@ -15,11 +15,11 @@ import { type Matches, matchVerifications, type Pair } from '@bookkeeping/ledger
 import { readVatSettlements, type VatReading } from '@bookkeeping/ledger/imported/vat-settlements';
 import type { Incoming } from '@bookkeeping/ledger/imported/verification';
 import { sum } from '@bookkeeping/ledger/money';
+import type { Finding, Severity } from '../finding.ts';
 import { type AccountNumbers, type AccountPlan, numberAccounts, planAccounts } from './accounts.ts';
 import type { ImportChoices, Pause } from './choices.ts';
 import { checkSameCompany, newCompanyFindings, proposeCompany } from './company.ts';
 import { fileFindings } from './file-findings.ts';
-import type { Finding, Severity } from './finding.ts';
 import { openingInFile, planOpening } from './opening.ts';
 import { note, stop, warning } from './plan-findings.ts';
 import type { SieSource } from './source.ts';

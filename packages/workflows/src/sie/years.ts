@@ -2,7 +2,7 @@ import type { CompanyForm } from '@bookkeeping/ledger/company';
 import { contains, type IsoDate, overlaps, type Period, periodKey } from '@bookkeeping/ledger/dates';
 import { checkYear, yearName, yearOf, yearToCreate } from '@bookkeeping/ledger/fiscal-year';
 import type { Phrase } from '@bookkeeping/ledger/phrase';
-import { defineFindings, type Finding, listed } from './finding.ts';
+import { defineFindings, type Finding, listed } from '../finding.ts';
 
 const MOST_NEW_YEARS = 20;
 

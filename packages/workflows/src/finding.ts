@@ -1,8 +1,7 @@
-import type { IsoDate } from '@bookkeeping/ledger/dates';
-import { referenceOf } from '@bookkeeping/ledger/imported/verification';
 import type { Phrase } from '@bookkeeping/ledger/phrase';
+import { Refusal } from '@bookkeeping/ledger/refusal';
 
-/** `stop` keeps the file from being imported. `warning` should be read first. `note` needs nothing. */
+/** `stop` keeps the work from being done. `warning` should be read first. `note` needs nothing. */
 export type Severity = 'stop' | 'warning' | 'note';
 
 export interface Finding<Code extends string = string> {
@@ -25,15 +24,19 @@ export function defineFindings<Table extends Sentences>(severity: Severity, tabl
   return Object.fromEntries(makers);
 }
 
+export function firstStop(findings: readonly Finding[]): Finding | undefined {
+  return findings.find(({ severity }) => severity === 'stop');
+}
+
+export function refuseIfStopped(findings: readonly Finding[]): void {
+  const stop = firstStop(findings);
+  if (stop) throw new Refusal(stop.code, stop.message);
+}
+
 const MOST_LISTED = 8;
 
 /** "A 2, A 7 … (+12)". The same in both languages. */
 export function listed<Item>(items: readonly Item[], name: (item: Item) => string): string {
   const rest = items.length - MOST_LISTED;
   return items.slice(0, MOST_LISTED).map(name).join(', ') + (rest > 0 ? ` … (+${rest})` : '');
-}
-
-/** A verification as its owner knows it: by series and number, else by date. */
-export function nameOf(verification: { series: string; number: string; date: IsoDate }): string {
-  return verification.number === '' ? verification.date : referenceOf(verification);
 }
