@@ -10,6 +10,8 @@ export interface ReportColumn {
   readonly heading: Wording;
   /** What its cells hold: `ore` an `Ore`, `kronor` whole kronor, the others a `Wording`. */
   readonly kind: 'text' | 'code' | 'date' | 'ore' | 'kronor';
+  /** Where a column's figures come from another period than the line's, as last year's do. */
+  readonly period?: Period;
 }
 
 export type ReportCell = Wording | Ore | null;
@@ -21,6 +23,8 @@ export interface Behind {
   readonly vatBoxes?: readonly VatBox[];
   readonly search?: string;
   readonly verificationId?: string;
+  /** Exactly these, where no other filter can tell them apart. */
+  readonly ids?: readonly string[];
 }
 
 export interface ReportLine {
@@ -46,12 +50,16 @@ export interface ReportNote {
   readonly level: 'info' | 'doubt' | 'fault';
   readonly text: Phrase;
   readonly behind?: Behind;
+  /** Where the user can put it right. */
+  readonly remedy?: 'buyerNumbers' | 'drafts' | 'openingBalances' | 'taxInputs' | 'chart';
 }
 
 /** A report as data. The screen, the PDF, the spreadsheet and the terminal all draw this. */
 export interface Report {
   readonly title: Phrase;
   readonly period: Period;
+  /** The report's answer in one figure. */
+  readonly headline?: { readonly label: Phrase; readonly amount: Ore };
   readonly columns: readonly ReportColumn[];
   readonly sections: readonly ReportSection[];
   readonly notes: readonly ReportNote[];
