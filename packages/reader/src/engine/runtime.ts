@@ -1,5 +1,5 @@
-import type { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import type { PageShape } from '../document-reader.ts';
+import type { Thread } from '../net/pool.ts';
 import type { GreyImage } from '../ocr/grey-image.ts';
 import type { HeifLibrary } from './heic.ts';
 
@@ -7,7 +7,6 @@ export const ASSET_NAMES = [
   'detector.onnx',
   'recogniser.onnx',
   'alphabet.txt',
-  'onnx.wasm',
   'pdfium.wasm',
   'tesseract.wasm',
   'swe.traineddata.gz',
@@ -37,21 +36,14 @@ export interface Picture extends Size {
   close(): void;
 }
 
-export interface Onnx {
-  readonly InferenceSession: typeof InferenceSession;
-  readonly Tensor: typeof Tensor;
-}
-
 /** All that differs between Node, a browser's worker and a phone's web view. */
 export interface Runtime {
   asset(name: AssetName): Promise<Uint8Array<ArrayBuffer>>;
-  /** ONNX Runtime, told where its code is and how many threads it may use. */
-  onnx(): Promise<Onnx>;
+  /** The threads that run the networks: one for each core, up to `MOST_THREADS`. */
+  startThreads(): Promise<Thread[]>;
   heif(): Promise<HeifLibrary>;
   /** From the bytes of a JPEG, PNG or WebP, or from pixels. */
   picture(source: Uint8Array | RgbaImage): Promise<Picture>;
-  /** Lets the thread's other work run, in the middle of a long read. */
-  pause(): Promise<void>;
 }
 
 export function scaled({ width, height }: Size, scale: number): Size {

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { ASSET_NAMES } from '../engine/runtime.ts';
-import { loadAsset, packageFile } from './assets.ts';
+import { workerSource } from '../net/worker-source.ts';
+import { loadAsset } from './assets.ts';
 
 export type Target = 'web' | 'native';
 
@@ -20,7 +21,7 @@ async function bundleWorker(): Promise<Uint8Array> {
     target: ['safari16.4', 'chrome110'],
     define: { 'import.meta.url': 'self.location.href' },
     // The libraries name these in branches that only Node takes.
-    external: ['fs', 'path', 'crypto', 'module', 'worker_threads'],
+    external: ['fs', 'path', 'crypto'],
     logLevel: 'error',
   });
   return outputFiles[0]?.contents ?? new Uint8Array();
@@ -30,7 +31,7 @@ async function bundleWorker(): Promise<Uint8Array> {
 export async function buildAssets(target: Target, folder: string): Promise<boolean> {
   const files = new Map([['worker.js', await bundleWorker()]]);
   for (const name of ASSET_NAMES) files.set(name, await loadAsset(name));
-  if (target === 'web') files.set('onnx.js', await readFile(packageFile('onnxruntime-web/ort-wasm-simd-threaded.mjs')));
+  files.set('thread.js', new TextEncoder().encode(workerSource('self')));
 
   const hash = createHash('sha256').update(target);
   for (const [name, bytes] of files) hash.update(name).update(bytes);

@@ -13,7 +13,6 @@ export interface NodeReader extends Reader {
 }
 
 export interface NodeReaderOptions {
-  /** The first reader that loads its models decides this for the whole process. */
   readonly threads?: number;
 }
 

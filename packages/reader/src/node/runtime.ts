@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
-import { setImmediate } from 'node:timers/promises';
 import type { Sharp } from 'sharp';
 import { JPEG_QUALITY, type Picture, type RgbaImage, type Runtime, type Size } from '../engine/runtime.ts';
 import { LIMITS, refuseFile } from '../file-refusals.ts';
 import { loadAsset } from './assets.ts';
+import { nodeThread } from './thread.ts';
 
 function damaged(): never {
   throw refuseFile.fileDamaged();
@@ -31,13 +31,7 @@ export function nodeRuntime(threads: number): Runtime {
   return {
     asset: loadAsset,
     picture,
-    pause: setImmediate,
-    async onnx() {
-      const onnx = await import('onnxruntime-web');
-      onnx.env.logLevel = 'error';
-      onnx.env.wasm.numThreads = threads;
-      return onnx;
-    },
+    startThreads: async () => Array.from({ length: threads }, nodeThread),
     async heif() {
       const createLibrary = createRequire(import.meta.url)('libheif-js/libheif-wasm/libheif.js');
       return createLibrary({ wasmBinary: await loadAsset('libheif.wasm') });

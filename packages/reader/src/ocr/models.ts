@@ -1,79 +1,67 @@
 import type { Runtime } from '../engine/runtime.ts';
+import { bestKernelCode, PANEL } from '../net/kernels.ts';
+import { Operations } from '../net/operations.ts';
+import { createPool } from '../net/pool.ts';
+import { detector, greyLayers, recogniser, withClasses } from '../net/pp-ocr.ts';
+import { packWeights, wholePanels } from '../net/weights.ts';
+import { decodeLine, type LineReading, latinAlphabet } from './alphabet.ts';
 import type { GreyImage } from './grey-image.ts';
 import type { TextMap } from './text-areas.ts';
-
-export interface LineReading {
-  readonly text: string;
-  readonly confidence: number;
-}
 
 export interface Models {
   /** The image's sides are multiples of `DETECTOR_STEP`. */
   detect(image: GreyImage): Promise<TextMap>;
-  /** The image is one line, `LINE_HEIGHT` high. */
+  /** The image is one line. Its height is a multiple of 16, and its width of `COLUMN_WIDTH`. */
   recognise(line: GreyImage): Promise<LineReading>;
-  release(): Promise<void>;
+  release(): void;
 }
 
 export const DETECTOR_STEP = 32;
-export const LINE_HEIGHT = 48;
+export const COLUMN_WIDTH = 8;
 
-type Levels = readonly (readonly [mean: number, deviation: number])[];
-const DETECTOR_LEVELS: Levels = [
-  [0.485, 0.229],
-  [0.456, 0.224],
-  [0.406, 0.225],
-];
-const RECOGNISER_LEVELS: Levels = [
-  [0.5, 0.5],
-  [0.5, 0.5],
-  [0.5, 0.5],
-];
+/** The greys that each model was trained to see as zero, and as one unit from it. */
+const DETECTOR_LEVELS = { middle: 114.5, unit: 57.6 };
+const RECOGNISER_LEVELS = { middle: 127.5, unit: 127.5 };
+/** Below these log odds the chance of text is taken as none, which saves computing it. */
+const NO_TEXT = -2;
+
+function levelled({ pixels }: GreyImage, { middle, unit }: typeof DETECTOR_LEVELS): Float32Array {
+  const input = new Float32Array(pixels.length);
+  for (let index = 0; index < pixels.length; index++) input[index] = ((pixels[index] ?? 0) - middle) / unit;
+  return input;
+}
+
+function textMap(quarters: Float32Array, { width, height }: GreyImage): TextMap {
+  const chances = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const quarter = (y >> 2) * width + (x & ~3) + (y & 2) + ((x & 2) >> 1);
+      const odds = quarters[quarter * PANEL + (y & 1) * 2 + (x & 1)] ?? NO_TEXT;
+      if (odds > NO_TEXT) chances[y * width + x] = 1 / (1 + Math.exp(-odds));
+    }
+  }
+  return { chances, width, height };
+}
 
 export async function loadModels(runtime: Runtime): Promise<Models> {
-  const { InferenceSession, Tensor } = await runtime.onnx();
-  const detector = await InferenceSession.create(await runtime.asset('detector.onnx'));
-  const recogniser = await InferenceSession.create(await runtime.asset('recogniser.onnx'));
-  const alphabet = ['', ...new TextDecoder().decode(await runtime.asset('alphabet.txt')).split('\n'), ' '].map((c) =>
-    c.normalize('NFKC'),
-  );
-  const allowed = alphabet.flatMap((c, index) => (/^[ -~À-ÿ£€]?$/.test(c) ? [index] : []));
-
-  async function run(session: typeof detector, image: GreyImage, levels: Levels): Promise<Float32Array> {
-    await runtime.pause();
-    const { pixels, width, height } = image;
-    const input = new Float32Array(levels.length * pixels.length);
-    levels.forEach(([mean, deviation], channel) => {
-      for (let index = 0; index < pixels.length; index++) {
-        input[channel * pixels.length + index] = ((pixels[index] ?? 0) / 255 - mean) / deviation;
-      }
-    });
-    const outputs = await session.run({ x: new Tensor('float32', input, [1, levels.length, height, width]) });
-    return Object.values(outputs)[0]?.data as Float32Array;
-  }
+  const alphabet = latinAlphabet(new TextDecoder().decode(await runtime.asset('alphabet.txt')));
+  const finding = greyLayers(await runtime.asset('detector.onnx'));
+  const reading = withClasses(greyLayers(await runtime.asset('recogniser.onnx')), alphabet.classes);
+  const { floats, layers } = packWeights([...finding, ...reading]);
+  const pool = createPool(await runtime.startThreads(), bestKernelCode(), floats);
+  const [detectorLayers, recogniserLayers] = [layers.slice(0, finding.length), layers.slice(finding.length)];
+  const start = floats.byteLength;
 
   return {
     async detect(image) {
-      return { width: image.width, height: image.height, chances: await run(detector, image, DETECTOR_LEVELS) };
+      const net = new Operations(detectorLayers, image.height, image.width);
+      return textMap(await pool.run(net.finish(start, detector(net)), levelled(image, DETECTOR_LEVELS)), image);
     },
     async recognise(line) {
-      const chances = await run(recogniser, line, RECOGNISER_LEVELS);
-      let [text, sum, count, previous] = ['', 0, 0, 0];
-      for (let at = 0; at < chances.length; at += alphabet.length) {
-        let best = 0;
-        for (const index of allowed) if ((chances[at + index] ?? 0) > (chances[at + best] ?? 0)) best = index;
-        if (best !== 0 && best !== previous) {
-          text += alphabet[best];
-          sum += chances[at + best] ?? 0;
-          count++;
-        }
-        previous = best;
-      }
-      return { text: text.trim(), confidence: count === 0 ? 0 : sum / count };
+      const net = new Operations(recogniserLayers, line.height, line.width);
+      const chances = await pool.run(net.finish(start, recogniser(net)), levelled(line, RECOGNISER_LEVELS));
+      return decodeLine(chances, wholePanels(alphabet.classes.length), alphabet);
     },
-    async release() {
-      await detector.release();
-      await recogniser.release();
-    },
+    release: pool.close,
   };
 }

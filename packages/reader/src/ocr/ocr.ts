@@ -92,7 +92,7 @@ export function createOcr(runtime: Runtime): Ocr {
       await speller();
     },
     async release() {
-      if (loaded) await (await models()).release();
+      if (loaded) (await models()).release();
     },
   };
 }

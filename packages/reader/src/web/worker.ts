@@ -5,6 +5,7 @@ import { type AssetName, MOST_THREADS, type Runtime } from '../engine/runtime.ts
 import type { Request } from '../remote/messages.ts';
 import { serve } from '../remote/serve.ts';
 import { webPicture } from './picture.ts';
+import { webThread } from './thread.ts';
 import type { AssetAnswer, AssetQuestion } from './web-view.ts';
 
 declare const importScripts: (url: string) => void;
@@ -17,7 +18,7 @@ type Bytes = Uint8Array<ArrayBuffer>;
 const inWebView = location.protocol === 'blob:';
 const awaited = new Map<string, ((bytes: Bytes) => void)[]>();
 
-function askPage(asset: AssetName): Promise<Bytes> {
+function askPage(asset: string): Promise<Bytes> {
   return new Promise((resolve) => {
     awaited.set(asset, [...(awaited.get(asset) ?? []), resolve]);
     postMessage({ asset } satisfies AssetQuestion);
@@ -32,32 +33,19 @@ async function fetchAsset(name: AssetName): Promise<Bytes> {
 
 const asset = inWebView ? askPage : fetchAsset;
 
+async function scriptUrl(name: string): Promise<string> {
+  return inWebView ? URL.createObjectURL(new Blob([await askPage(name)], { type: 'text/javascript' })) : name;
+}
+
 const runtime: Runtime = {
   asset,
   picture: webPicture,
-  pause: () =>
-    new Promise((resolve) => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => {
-        port1.close();
-        resolve();
-      };
-      port2.postMessage(undefined);
-    }),
-  async onnx() {
-    const onnx = await import('onnxruntime-web/wasm');
-    const threads = globalThis.crossOriginIsolated ? Math.min(MOST_THREADS, navigator.hardwareConcurrency) : 1;
-    onnx.env.logLevel = 'error';
-    onnx.env.wasm.numThreads = threads;
-    onnx.env.wasm.wasmBinary = await asset('onnx.wasm');
-    if (threads > 1) onnx.env.wasm.wasmPaths = { mjs: new URL('onnx.js', location.href).href };
-    return onnx;
+  async startThreads() {
+    const url = await scriptUrl('thread.js');
+    return Array.from({ length: Math.min(MOST_THREADS, navigator.hardwareConcurrency || 1) }, () => webThread(url));
   },
   async heif() {
-    if (typeof libheif === 'undefined') {
-      const script = inWebView ? new Blob([await asset('libheif.js')], { type: 'text/javascript' }) : undefined;
-      importScripts(script ? URL.createObjectURL(script) : 'libheif.js');
-    }
+    if (typeof libheif === 'undefined') importScripts(await scriptUrl('libheif.js'));
     return libheif({ wasmBinary: await asset('libheif.wasm') });
   },
 };
