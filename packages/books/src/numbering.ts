@@ -12,6 +12,7 @@ import { countEntries, uncountEntries } from './projection/counting.ts';
 import { type PlacedEntry, savePlacements, waitingAt } from './projection/placement.ts';
 import type { OnProgress } from './projection/progress.ts';
 import { checkFacts } from './queries/check-facts.ts';
+import { countUndecided } from './queries/devices.ts';
 import { nextNumber } from './queries/series.ts';
 import { type EntryState, entries, placements } from './storage/schema.ts';
 
@@ -82,14 +83,9 @@ export async function placeWaiting(tx: Writing): Promise<void> {
   }
 }
 
-export async function hasUndecided(scope: Scope): Promise<boolean> {
-  const where = inState(scope, 'waiting', 'preliminary');
-  return (await scope.db.select({ entry: placements.entry }).from(placements).where(where).limit(1)).length > 0;
-}
-
 /** The numbering device's job: a number or a return for each waiting entry, earliest first. */
 export async function decideWaiting(tx: Writing): Promise<void> {
-  if (!(await hasUndecided(tx))) return;
+  if ((await countUndecided(tx)) === 0) return;
   await withdrawPreliminary(tx);
   const { own } = await devicesOf(tx);
   for (const { entry } of await loadPlaced(tx, inState(tx, 'waiting'))) {

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Host, OriginalStore } from '../host.ts';
 import { openNodeSqlite } from './sqlite.ts';
 
@@ -13,9 +13,13 @@ export async function sha256(bytes: Uint8Array): Promise<string> {
 
 /** A crash leaves either the whole file or none. */
 export async function writeWhole(path: string, content: Uint8Array | string): Promise<void> {
-  const partial = `${path}.${randomUUID()}.part`;
-  await writeFile(partial, content, { flush: true, mode: 0o600 });
-  await rename(partial, path);
+  const partial = join(dirname(path), `.${randomUUID()}.part`);
+  try {
+    await writeFile(partial, content, { flush: true, mode: 0o600 });
+    await rename(partial, path);
+  } finally {
+    await rm(partial, { force: true });
+  }
 }
 
 function originalsIn(folder: string): OriginalStore {
