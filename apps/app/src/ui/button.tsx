@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, type Pictogram } from './icon';
 import { Press } from './press';
@@ -22,15 +22,27 @@ export interface ButtonProps {
 
 const TONES: Record<ButtonKind, Tone> = { go: 'onGo', outline: 'ink', plain: 'link', danger: 'fault' };
 
+const InRow = createContext(false);
+
+/** Buttons that share a line, and wrap when it is too short. */
+export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <InRow value>
+      <View style={useStyles().row}>{children}</View>
+    </InRow>
+  );
+}
+
 export function Button({ label, onPress, kind = 'outline', icon, disabled, busy, testID }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const tone = disabled ? 'muted' : TONES[kind];
+  const inRow = useContext(InRow);
   const go = kind === 'go';
   const reason = typeof disabled === 'string' ? disabled : undefined;
   const spinner = <ActivityIndicator aria-hidden color={colors[tone]} />;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, inRow && kind !== 'plain' && styles.growing]}>
       {reason ? (
         <Text variant="smallStrong" tone="muted" aria-live="polite">
           {reason}
@@ -75,6 +87,8 @@ export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonP
 
 const useStyles = makeStyles((colors) => ({
   frame: { gap: space.s, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.s },
+  growing: { flexGrow: 1 },
   button: {
     minHeight: size.control,
     paddingHorizontal: space.l,

@@ -40,5 +40,18 @@ export const useCommonStrings = defineStrings('common', {
     sv: 'Appen får inte se dina bilder. Det behövs för att hämta kvitton därifrån. Du kan fortfarande välja en fil.',
     en: 'The app may not see your photos, which it needs to fetch receipts from them. You can still choose a file.',
   },
+  document: { sv: 'Underlag', en: 'Document' },
+  pageOf: { sv: 'Sida {{page}} av {{pages}}', en: 'Page {{page}} of {{pages}}' },
+  previousPage: { sv: 'Föregående sida', en: 'Previous page' },
+  nextPage: { sv: 'Nästa sida', en: 'Next page' },
+  zoomIn: { sv: 'Förstora', en: 'Zoom in' },
+  zoomOut: { sv: 'Förminska', en: 'Zoom out' },
+  noPages: { sv: 'Filen har inga sidor att visa.', en: 'The file has no pages to show.' },
+  cannotDraw: {
+    sv: 'Underlaget gick inte att visa. Filen finns kvar.',
+    en: 'The document could not be shown. The file is safe.',
+  },
+  password: { sv: 'Lösenord', en: 'Password' },
+  unlock: { sv: 'Lås upp', en: 'Unlock' },
   openSettings: { sv: 'Öppna inställningar', en: 'Open settings' },
 });

@@ -1,5 +1,6 @@
 import type { VerificationFilter } from '@bookkeeping/books/queries/filter';
 import type { Feature } from '../../navigation/feature';
+import { later } from '../../navigation/later';
 
 declare module '../../navigation/routes' {
   interface Screens {
@@ -8,4 +9,17 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const verifications: Feature = {};
+export const verifications: Feature = {
+  tabs: { Verifications: { Component: later(async () => (await import('./list-screens')).VerificationsScreen) } },
+  screens: {
+    Verification: {
+      path: 'verifications/:id',
+      Component: later(async () => (await import('./verification-screen')).VerificationScreen),
+    },
+    VerificationsOf: {
+      path: 'selection',
+      json: ['filter'],
+      Component: later(async () => (await import('./list-screens')).VerificationsOfScreen),
+    },
+  },
+};
