@@ -1,4 +1,4 @@
-import type { NumberBody } from '@bookkeeping/books/log/record';
+import type { NumberBody, ReturnBody, WaitingBody } from '@bookkeeping/books/log/record';
 import { type Entry, statedOpening } from '@bookkeeping/ledger/entry/entry';
 import { postingAmount } from '@bookkeeping/ledger/entry/posting';
 import { yearName } from '@bookkeeping/ledger/fiscal-year';
@@ -38,6 +38,14 @@ function describeAct({ firstNumber, entry: { act, year, postings } }: NumberBody
     const period = `${act.period.start} – ${act.period.end}`;
     return [{ sv: `Momsen för ${period} redovisades.`, en: `VAT for ${period} was filed.` }];
   }
+  if (act.kind === 'undo') {
+    return [
+      {
+        sv: 'En post som krockade med en annan enhets togs tillbaka.',
+        en: 'An entry that clashed with another device’s was undone.',
+      },
+    ];
+  }
   if (act.kind !== 'import') return [];
   const numbers = postings.length === 0 ? '' : `: ver. ${firstNumber}–${firstNumber + postings.length - 1}`;
   return [
@@ -57,4 +65,17 @@ export function describeEntry(body: NumberBody): Happening[] {
     };
   });
   return [...booked, ...[...describeAct(body), ...describeOpening(entry)].map((text) => ({ text }))];
+}
+
+/** An entry that waits for the numbering device, or that it turned down. */
+export function describeUnnumbered(body: WaitingBody | ReturnBody): Happening {
+  const [first] = body.entry.postings;
+  const what = first ? ` (${first.date}, ${first.text})` : '';
+  if (body.type === 'waiting') {
+    return {
+      text: { sv: `En post godkändes i väntan på nummer${what}.`, en: `An entry was approved, to be numbered${what}.` },
+    };
+  }
+  const { sv, en } = body.phrase;
+  return { text: { sv: `En post skickades tillbaka${what}. ${sv}`, en: `An entry was returned${what}. ${en}` } };
 }

@@ -7,16 +7,17 @@ import type { Entry } from '@bookkeeping/ledger/entry/entry';
 import { swedishTime } from '@bookkeeping/ledger/report/records/time';
 import type { Report, ReportLine } from '@bookkeeping/ledger/report/report';
 import { describeChanges } from './history-changes.ts';
-import { describeEntry, type Happening } from './history-entries.ts';
+import { describeEntry, describeUnnumbered, type Happening } from './history-entries.ts';
 
 function entryOf({ body }: HashedRecord): Entry | undefined {
-  return 'entry' in body && typeof body.entry === 'object' ? body.entry : undefined;
+  return 'entry' in body ? body.entry : undefined;
 }
 
 function describe({ body }: HashedRecord): Happening[] {
   const type: string = body.type;
   if (body.type === 'fields') return describeChanges(body.changes).map((text) => ({ text }));
   if (body.type === 'number') return describeEntry(body);
+  if (body.type === 'waiting' || body.type === 'return') return [describeUnnumbered(body)];
   return [{ text: { sv: `En post av slaget ”${type}” lades till.`, en: `A record of the kind “${type}” was added.` } }];
 }
 

@@ -6,9 +6,9 @@ import type { SeriesFacts } from '@bookkeeping/ledger/report/records/system-docu
 
 /** A year's only series is called A, but papers print its code too: a second series would rename it. */
 export async function seriesOf(scope: Scope, year: Period): Promise<SeriesFacts[]> {
-  const used = (await listSeries(scope)).filter((line) => line.year === periodKey(year) && line.count > 0);
-  return used.map(({ device, count, highest }) => {
+  const used = (await listSeries(scope)).filter((line) => line.year === periodKey(year) && line.given > 0);
+  return used.map(({ device, given, highest }) => {
     const code = seriesCode(device);
-    return { name: used.length === 1 ? 'A' : code, code, count, highest };
+    return { name: used.length === 1 ? 'A' : code, code, count: given, highest };
   });
 }

@@ -49,6 +49,10 @@ export function journalReport(
     const behind = { verificationId: id };
     const text = headingText(verification, linked);
     lines.push({ cells: [label, date, registered.on, null, text, null, null], emphasis: 'heading', behind });
+    for (const other of verification.otherNumbers ?? []) {
+      const same = { sv: `Samma post som ver. ${label}`, en: `The same entry as ver. ${label}` };
+      lines.push({ cells: [other.label, date, null, null, same, null, null], behind });
+    }
     for (const row of rows) {
       const [debit, credit] = debitAndCredit(row.amount);
       lines.push({ cells: [null, null, null, String(row.account), rowText(row, chart), debit, credit], behind });

@@ -2,7 +2,11 @@ import type { Account } from '../../chart/account.ts';
 import { type Company, isVatRegistered } from '../../company.ts';
 import type { Period } from '../../dates.ts';
 import { keepUntil } from '../../fiscal-year.ts';
-import type { Report, ReportSection, Wording } from '../report.ts';
+import { ASSETS, equityAndLiabilities } from '../balance-layout.ts';
+import { INCOME_LAYOUT, YEAR_RESULT } from '../income-layout.ts';
+import type { Report, ReportSection } from '../report.ts';
+import { isResultTransfer } from '../result.ts';
+import { lineFinder } from '../statement.ts';
 import { archivingNotice } from './archiving.ts';
 import { COLUMNS, FACT_COLUMNS, factLines } from './columns.ts';
 import { ARCHIVE_PLAN, AUTOMATIC_RULES, CHART_INTRO, NUMBERING, OVERVIEW, PRINTING } from './system-texts.ts';
@@ -19,8 +23,6 @@ export interface SystemFacts {
   readonly year: Period;
   readonly series: readonly SeriesFacts[];
   readonly accounts: readonly Account[];
-  /** The line of the income statement or balance sheet that each account is summed into. */
-  readonly statementLines: ReadonlyMap<number, Wording>;
 }
 
 const FORMS = { sole: { sv: 'Enskild firma', en: 'Sole trader' }, ab: { sv: 'Aktiebolag', en: 'Limited company' } };
@@ -75,7 +77,9 @@ function formFields(account: Account, { form }: Company): string {
   return fields.filter(Boolean).join('/');
 }
 
-function chartSection({ company, accounts, statementLines }: SystemFacts): ReportSection {
+function chartSection({ company, accounts }: SystemFacts): ReportSection {
+  const groups = [...INCOME_LAYOUT, ...ASSETS, ...equityAndLiabilities(company.form)];
+  const lineOf = lineFinder(groups.flatMap(({ lines }) => lines));
   return {
     heading: { sv: 'Kontoplan och samlingsplan', en: 'Chart of accounts, and how it is summed' },
     paragraphs: [CHART_INTRO],
@@ -90,7 +94,7 @@ function chartSection({ company, accounts, statementLines }: SystemFacts): Repor
       cells: [
         String(account.number),
         account.name,
-        statementLines.get(account.number) ?? null,
+        isResultTransfer(account.number) ? YEAR_RESULT : (lineOf(account.number)?.label ?? null),
         account.vatBox ?? null,
         formFields(account, company),
       ],

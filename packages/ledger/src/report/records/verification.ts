@@ -44,7 +44,7 @@ function rateText({ currency, rate, rateDate, manual }: ForeignAmount): Phrase {
 
 /** What BFL 5:7 asks a verification to show. */
 function facts({ verification, seriesCode }: VerificationFacts): ReportLine[] {
-  const { series, number, year, origin, details } = verification;
+  const { series, number, year, origin, details, otherNumbers } = verification;
   const foreign = details?.foreign;
   return factLines([
     [{ sv: 'Avser', en: 'Concerns' }, verification.text],
@@ -58,6 +58,7 @@ function facts({ verification, seriesCode }: VerificationFacts): ReportLine[] {
     [{ sv: 'Räkenskapsår', en: 'Fiscal year' }, yearName(year)],
     [{ sv: 'Serie och nummer', en: 'Series and number' }, `${series} ${number}`],
     [{ sv: 'Seriekod', en: 'Series code' }, seriesCode],
+    [{ sv: 'Har även nummer', en: 'Also numbered' }, otherNumbers?.map(({ label }) => label).join(', ') || undefined],
     [
       { sv: 'Nummer i förra programmet', en: 'Number in the earlier program' },
       origin && `${origin.series} ${origin.number}`,
