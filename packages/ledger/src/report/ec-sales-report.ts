@@ -49,11 +49,9 @@ export function ecSalesList(period: Period, sales: readonly EcSale[]): EcSalesLi
   const columns = used.length > 0 ? used : (['goods', 'services'] as const);
   const totals = columns.map((column) => sum(listed.map(([, amounts]) => amounts[column] ?? 0)));
   const behind = { period, vatBoxes: EC_BOXES };
-  const ids = new Map(listed.map(([buyer]): [string, string[]] => [buyer, []]));
-  for (const { buyer = '', verificationId } of sales) ids.get(buyer)?.push(verificationId);
   const lines = listed.map(([buyer, amounts]) => ({
     cells: [buyer, ...columns.map((column) => amounts[column] ?? null)],
-    behind: { ...behind, ids: ids.get(buyer) },
+    behind: { ...behind, buyer },
   }));
   return {
     buyers: Object.fromEntries(listed),

@@ -23,8 +23,8 @@ export interface Behind {
   readonly vatBoxes?: readonly VatBox[];
   readonly search?: string;
   readonly verificationId?: string;
-  /** Exactly these, where no other filter can tell them apart. */
-  readonly ids?: readonly string[];
+  /** The VAT number of an EU buyer. */
+  readonly buyer?: string;
 }
 
 export interface ReportLine {
@@ -51,7 +51,7 @@ export interface ReportNote {
   readonly text: Phrase;
   readonly behind?: Behind;
   /** Where the user can put it right. */
-  readonly remedy?: 'buyerNumbers' | 'drafts' | 'openingBalances' | 'taxInputs' | 'chart';
+  readonly remedy?: 'buyerNumbers' | 'drafts' | 'openingBalances' | 'taxInputs';
 }
 
 /** A report as data. The screen, the PDF, the spreadsheet and the terminal all draw this. */

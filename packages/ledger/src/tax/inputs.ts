@@ -12,8 +12,5 @@ export interface TaxAnswers {
   readonly consultant?: boolean;
   /** INK2: the annual report was audited. */
   readonly audited?: boolean;
-  /** NE: the owner's own name, where that is not who keeps the books. */
-  readonly ownerName?: string;
 }
 
-export const NO_INPUTS: TaxInputs = { amounts: {}, answers: {} };

@@ -35,6 +35,23 @@ export function bookedVat(movements: readonly Movement[]): Balances {
   );
 }
 
+/**
+ * The days on which VAT was settled, among rows without a box. Other programs may put a settlement in the same
+ * verification as a sale, and then only its rows on the VAT accounts tell of it.
+ */
+export function settlementDays(
+  rows: readonly (Pick<Movement, 'account' | 'kind' | 'amount'> & { readonly date: IsoDate })[],
+): SettlementDay[] {
+  const onOwed = rows.filter(({ account }) => account === VAT_TO_PAY || account === VAT_TO_GET_BACK);
+  const owedDates = new Set(onOwed.map(({ date }) => date));
+  const days = new Map<IsoDate, Balances>();
+  for (const row of rows) {
+    const settles = row.kind === 'vatSettlement' || (isVatAccount(row.account) && owedDates.has(row.date));
+    if (settles) days.set(row.date, addToBalances(days.get(row.date) ?? {}, [row]));
+  }
+  return [...days].map(([date, amounts]) => ({ date, amounts }));
+}
+
 function settledRows({ booked, settlements }: PeriodVat): Balances {
   const all = addToBalances(
     {},
