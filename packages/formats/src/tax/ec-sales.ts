@@ -24,7 +24,11 @@ function phoneField(phone: string): string {
 }
 
 /** The file for periodisk sammanställning, for one month or one quarter. */
-export function writeEcSales(sender: EcSender, period: Period, buyers: Readonly<Record<string, EcAmounts>>): Uint8Array {
+export function writeEcSales(
+  sender: EcSender,
+  period: Period,
+  buyers: Readonly<Record<string, EcAmounts>>,
+): Uint8Array {
   const head = [
     swedishVatNumber(sender.orgNumber).slice(2),
     periodCode(period),

@@ -13,4 +13,3 @@ export interface TaxAnswers {
   /** INK2: the annual report was audited. */
   readonly audited?: boolean;
 }
-

@@ -12,7 +12,11 @@ const refuse = defineRefusals({
 });
 
 /** Gives sales their buyer's VAT number without changing the verifications. `null` says that the buyer has none. */
-export async function setBuyerNumber(books: Books, verificationIds: readonly string[], typed: string | null): Promise<void> {
+export async function setBuyerNumber(
+  books: Books,
+  verificationIds: readonly string[],
+  typed: string | null,
+): Promise<void> {
   const vatNumber = typed === null ? '' : parseBuyerNumber(typed);
   if (vatNumber === undefined) throw refuse.buyerNumberInvalid();
   const changes = verificationIds.map((id) => change(EU_BUYERS, id, { vatNumber }));

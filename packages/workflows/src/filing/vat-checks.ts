@@ -41,7 +41,9 @@ const VAT_CHECKS: readonly VatCheck[] = [
 ];
 
 export async function checkVatPeriod(scope: Scope, period: Period): Promise<VatCheckResult> {
-  const results = await Promise.all(VAT_CHECKS.map(async (check) => ({ check, found: await check.run(scope, period) })));
+  const results = await Promise.all(
+    VAT_CHECKS.map(async (check) => ({ check, found: await check.run(scope, period) })),
+  );
   return {
     passed: results.flatMap(({ check, found }) => (found.length === 0 && check.passed) || []),
     found: results.flatMap(({ found }) => found),

@@ -40,7 +40,8 @@ export interface VatPeriodStatus extends PeriodVat {
 
 function stateOf(vat: Omit<VatPeriodStatus, 'state' | 'toPay'>, day: IsoDate): VatPeriodStatus['state'] {
   const last = vat.filings[vat.filings.length - 1];
-  if (last) return sameReturn(last.act.boxes, vat.boxes) && Object.keys(unsettled(vat)).length === 0 ? 'filed' : 'changed';
+  if (last)
+    return sameReturn(last.act.boxes, vat.boxes) && Object.keys(unsettled(vat)).length === 0 ? 'filed' : 'changed';
   if (isSettled(vat)) return hasKronorLeft(vat) ? 'changed' : 'filed';
   return vat.period.end < day ? 'open' : 'running';
 }

@@ -1,7 +1,7 @@
 import type { Scope } from '@bookkeeping/books/books';
 import { balancesAt, movements, type Opening } from '@bookkeeping/books/queries/balances';
 import { chartOf, companyOf } from '@bookkeeping/books/queries/settings';
-import { addDays, addMonths, endOfMonth, type IsoDate, type Period } from '@bookkeeping/ledger/dates';
+import { addDays, addMonths, contains, endOfMonth, type IsoDate, type Period } from '@bookkeeping/ledger/dates';
 import { yearBefore } from '@bookkeeping/ledger/fiscal-year';
 import { type BalanceSheet, balanceSheet, type DatedPosition } from '@bookkeeping/ledger/report/balance-sheet';
 import { type IncomeStatement, incomeStatement, type PeriodResult } from '@bookkeeping/ledger/report/income-statement';
@@ -12,8 +12,8 @@ import { bookedYearBefore, movedIn, positionAt, yearFor } from './years.ts';
 /** The part of a period that lies in a year. */
 function within(period: Period, year: Period): Period {
   return {
-    start: period.start > year.start ? period.start : year.start,
-    end: period.end < year.end ? period.end : year.end,
+    start: contains(year, period.start) ? period.start : year.start,
+    end: contains(year, period.end) ? period.end : year.end,
   };
 }
 
@@ -37,7 +37,11 @@ async function resultIn(scope: Scope, period: Period): Promise<PeriodResult> {
 
 export async function incomeStatementOf(scope: Scope, period: Period): Promise<IncomeStatement> {
   const before = await periodToCompare(scope, period);
-  return incomeStatement(await chartOf(scope), await resultIn(scope, period), before && (await resultIn(scope, before)));
+  return incomeStatement(
+    await chartOf(scope),
+    await resultIn(scope, period),
+    before && (await resultIn(scope, before)),
+  );
 }
 
 /** Stated opening balances are last year's figures, also when the books lack that year. */

@@ -41,7 +41,11 @@ function differing<Fields extends object>(given: Fields, stored: object): Partia
 }
 
 /** Records only what differs, so that two devices that type different fields both keep theirs. */
-export function setTaxInputs(books: Books, year: Period, { amounts = {}, answers = {} }: TaxInputChanges): Promise<void> {
+export function setTaxInputs(
+  books: Books,
+  year: Period,
+  { amounts = {}, answers = {} }: TaxInputChanges,
+): Promise<void> {
   return books.write(async (tx) => {
     const invalid = Object.entries(amounts).find(([, kronor]) => kronor !== undefined && !isTaxAmount(kronor));
     if (invalid) throw refuse.taxAmountInvalid(invalid[0]);
