@@ -3,9 +3,9 @@ import { sum } from '@bookkeeping/ledger/money';
 import { addToChecksum, matchesChecksum } from './checksum.ts';
 import { decodeSie } from './encoding.ts';
 import { type Field, splitFields, textAt } from './fields.ts';
-import { MAX_SIE_MEGABYTES, MAX_SIE_VERIFICATIONS, type SieFile, type SieVerification } from './file.ts';
+import { MAX_SIE_VERIFICATIONS, type SieFile, type SieVerification } from './file.ts';
 import { readAmount, readDate, readRecord } from './records.ts';
-import { refuse } from './refusals.ts';
+import { checkSieSize, refuse } from './refusals.ts';
 
 const LINES_PER_PAUSE = 20_000;
 
@@ -125,7 +125,7 @@ function readLastLine(reading: Reading, content: string, line: number): void {
 
 /** Reads SIE types 1 to 4. `pause` is awaited now and then with the share that is read, and may throw to stop. */
 export async function readSie(bytes: Uint8Array, pause?: (share: number) => Promise<void> | void): Promise<SieFile> {
-  if (bytes.length > MAX_SIE_MEGABYTES * 2 ** 20) throw refuse.sieTooLarge();
+  checkSieSize(bytes.length);
   // Old programs end the file with Ctrl-Z.
   const text = decodeSie(bytes).normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\x1a', '');
   if (!/^[ \t]*#(FLAGGA|SIETYP|FNAMN|RAR|VER)[ \t]/im.test(text.slice(0, 10_000))) throw refuse.notSie();

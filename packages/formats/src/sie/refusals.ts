@@ -43,3 +43,7 @@ export const refuse = defineRefusals({
     en: `On line ${line} a second SIE file starts inside the first. Import the files one at a time.`,
   }),
 });
+
+export function checkSieSize(bytes: number): void {
+  if (bytes > MAX_SIE_MEGABYTES * 2 ** 20) throw refuse.sieTooLarge();
+}

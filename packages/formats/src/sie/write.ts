@@ -28,6 +28,8 @@ export interface SieExport {
 }
 
 const WRITER_VERSION = '1.0';
+/** Readers tell the encoding from the letters, so even the smallest file gets enough of them. */
+const ABOUT = 'Bokföring för ett räkenskapsår, med ingående och utgående balanser för alla använda konton';
 const TYPE_CODES: Record<AccountType, string> = { asset: 'T', liability: 'S', equity: 'S', income: 'I', expense: 'K' };
 
 const day = (date: IsoDate): string => date.replaceAll('-', '');
@@ -41,6 +43,7 @@ function identification({ company, today, years }: SieExport): string[] {
     '#FORMAT PC8',
     `#GEN ${day(today)}`,
     '#SIETYP 4',
+    `#PROSA ${quote(ABOUT)}`,
     `#FTYP ${company.form === 'sole' ? 'E' : 'AB'}`,
     ...(orgNumber ? [`#ORGNR ${formatIdentityNumber(orgNumber)}`] : []),
     ...(address.some(Boolean) ? [`#ADRESS ${address.map(quote).join(' ')}`] : []),

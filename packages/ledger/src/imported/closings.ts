@@ -1,6 +1,6 @@
 import type { Period } from '../dates.ts';
 import type { Row } from '../entry/row.ts';
-import { isVatAccount } from './vat-settlements.ts';
+import { isVatAccount } from '../vat/settlement.ts';
 import { between, type Incoming } from './verification.ts';
 
 const isEquity = ({ account }: Row): boolean => between(account, 2000, 2099);

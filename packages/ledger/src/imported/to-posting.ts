@@ -2,18 +2,17 @@ import type { Chart } from '../chart/chart.ts';
 import type { Period } from '../dates.ts';
 import type { Posting, PostingKind } from '../entry/posting.ts';
 import type { Row } from '../entry/row.ts';
+import { EC_BOXES } from '../vat/ec-sales.ts';
 import { closingRole } from './closings.ts';
 import { euVatNumberIn } from './texts.ts';
 import { settlingRows, type VatReading } from './vat-settlements.ts';
 import type { Incoming } from './verification.ts';
 
-const EU_SALES_BOXES = ['35', '38', '39'];
-
 function boxed(row: Row, chart: Chart, verificationText: string): Row {
   const { vatBox } = chart.account(row.account);
   if (!vatBox) return row;
   const { account, amount, text } = row;
-  if (!EU_SALES_BOXES.includes(vatBox)) return text ? { account, amount, text, vatBox } : { account, amount, vatBox };
+  if (!EC_BOXES.includes(vatBox)) return text ? { account, amount, text, vatBox } : { account, amount, vatBox };
   const euCustomerVat = euVatNumberIn(text ?? '') ?? euVatNumberIn(verificationText);
   return { ...row, vatBox, ...(euCustomerVat && { euCustomerVat }) };
 }

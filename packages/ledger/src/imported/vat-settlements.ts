@@ -3,6 +3,7 @@ import type { IsoDate } from '../dates.ts';
 import { difference, type Row } from '../entry/row.ts';
 import type { Ore } from '../money.ts';
 import { foldAccents } from '../text.ts';
+import { isVatAccount } from '../vat/settlement.ts';
 import { between, type Incoming } from './verification.ts';
 
 /**
@@ -18,7 +19,6 @@ const ONE_KRONA = 100;
 
 const SETTLEMENT_WORDS = /moms ?-?(redovisning|rapport|deklaration|avrakning)|redovisning av moms|vat (return|report)/;
 
-export const isVatAccount = (account: number): boolean => between(account, 2610, 2649);
 const isInputVat = (account: number): boolean => between(account, 2640, 2649);
 const isSettlementAccount = (account: number): boolean => between(account, 2650, 2659) || between(account, 1650, 1659);
 const isTaxAccount = (account: number): boolean => account === 1630 || account === 2850 || account === 2012;

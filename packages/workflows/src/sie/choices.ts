@@ -26,5 +26,8 @@ export interface ImportChoices {
 
 export type Stage = 'reading' | 'checking' | 'storing';
 
-/** Awaited between steps with the share of the stage that is done. Throwing stops the import and stores nothing. */
+/**
+ * Called between steps with the share of the stage that is done. To give the screen its turn it returns a promise,
+ * which must not reject. To stop the import it throws, and then nothing is stored.
+ */
 export type Pause = (stage: Stage, share: number) => Promise<void> | void;

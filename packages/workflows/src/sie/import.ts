@@ -107,17 +107,24 @@ export function importSie(
   });
 }
 
-/** Makes new books from a file. A refused or stopped import leaves no company behind. */
+/** Carries out a plan for new books. A refused or stopped import leaves no company behind. */
+export async function foundFromPlan(
+  library: Library,
+  source: SieSource,
+  plan: ImportPlan,
+  pause?: Pause,
+): Promise<Imported> {
+  const books = booksFor(library, plan.company);
+  await books.write((tx) => store(tx, source, plan, pause));
+  return { books, plan };
+}
+
 export async function importAsNewCompany(
   library: Library,
   source: SieSource,
   choices: ImportChoices = {},
-  pause?: Pause,
 ): Promise<Imported> {
-  const plan = await planImport(undefined, source, choices, pause);
-  const books = booksFor(library, plan.company);
-  await books.write((tx) => store(tx, source, plan, pause));
-  return { books, plan };
+  return foundFromPlan(library, source, await planImport(undefined, source, choices));
 }
 
 /** The books on this device that a file belongs to by its organisation number. */

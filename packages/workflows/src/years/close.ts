@@ -8,8 +8,8 @@ import { addDays, type Period } from '@bookkeeping/ledger/dates';
 import type { Posting } from '@bookkeeping/ledger/entry/posting';
 import { yearName } from '@bookkeeping/ledger/fiscal-year';
 import { openingDifference } from '@bookkeeping/ledger/imported/opening';
-import { isVatAccount } from '@bookkeeping/ledger/imported/vat-settlements';
 import { formatMoney, type Ore, sum } from '@bookkeeping/ledger/money';
+import { isVatAccount } from '@bookkeeping/ledger/vat/settlement';
 import { addYear } from '../companies.ts';
 import { defineFindings, type Finding, refuseIfStopped } from '../finding.ts';
 import { nextYear } from './next.ts';
@@ -47,9 +47,6 @@ const warning = defineFindings('warning', {
   }),
 });
 
-/** Dormant VAT, on the accounts that end in 8, waits for a payment and is never settled. */
-const awaitsSettlement = (account: number): boolean => isVatAccount(account) && account % 10 !== 8;
-
 /** What stands in the way of closing a year, and what is better done first. */
 export async function closingChecks(scope: Scope, year: Period): Promise<Finding[]> {
   const before = (await listYears(scope)).find(({ end }) => end === addDays(year.start, -1));
@@ -62,8 +59,7 @@ export async function closingChecks(scope: Scope, year: Period): Promise<Finding
     before !== undefined && !before.closed && opening.origin === 'computed' && stop.yearBeforeOpen(before),
     difference !== 0 && warning.openingDifference(difference),
     opening.origin === 'none' && warning.noOpening(),
-    closing.some(({ account, amount }) => awaitsSettlement(account) && Math.abs(amount) >= 100) &&
-      warning.vatUnsettled(),
+    closing.some(({ account, amount }) => isVatAccount(account) && Math.abs(amount) >= 100) && warning.vatUnsettled(),
     result !== 0 && warning.resultNotBooked(result),
   ].filter((finding) => finding !== false);
 }
