@@ -5,7 +5,7 @@ import { negate, type Ore, sum } from '../money.ts';
 import { pick, totalOf } from '../report/statement.ts';
 import { holdsVat } from './return.ts';
 
-const VAT_TO_PAY = 2650;
+export const VAT_TO_PAY = 2650;
 const VAT_TO_GET_BACK = 1650;
 const ROUNDING = 3740;
 

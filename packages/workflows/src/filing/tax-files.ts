@@ -8,9 +8,10 @@ import { type Period, periodKey } from '@bookkeeping/ledger/dates';
 import { defineRefusals, Refusal } from '@bookkeeping/ledger/refusal';
 import { swedishTime } from '@bookkeeping/ledger/report/records/time';
 import type { Report } from '@bookkeeping/ledger/report/report';
+import type { TaxForm } from '@bookkeeping/ledger/tax/form';
 import { monthOf, quarterOf } from '@bookkeeping/ledger/vat/periods';
 import { ecSalesListOf } from '../reports/ec-sales.ts';
-import { taxFormOf } from '../reports/tax-forms.ts';
+import { ink2FormOf, neFormOf } from '../reports/tax-forms.ts';
 import { vatReturnOf } from '../reports/vat-return.ts';
 import { yearFor } from '../reports/years.ts';
 import { DETAILS, type Detail, type FilingKind, missingDetails } from './filings.ts';
@@ -61,8 +62,7 @@ async function ecSalesFile(scope: Scope, period: Period, sender: Sender): Promis
   return [{ name, bytes: writeEcSales(sender, period, buyers), mime: 'text/plain' }];
 }
 
-async function sruFiles(scope: Scope, year: Period, sender: Sender): Promise<TaxFile[]> {
-  const form = await taxFormOf(scope, year);
+function sruFiles(scope: Scope, form: TaxForm, sender: Sender): TaxFile[] {
   refuseFaults(form.report);
   const name = sender.form === 'sole' ? sender.contact : sender.name;
   const { info, forms } = writeSru({ ...sender, name }, form.sru, swedishTime(scope.host.now()));
@@ -77,8 +77,8 @@ async function sruFiles(scope: Scope, year: Period, sender: Sender): Promise<Tax
 const WRITERS: Record<FilingKind, typeof vatFile> = {
   vat: vatFile,
   'ec-sales': ecSalesFile,
-  ne: sruFiles,
-  ink2: sruFiles,
+  ne: async (scope, year, sender) => sruFiles(scope, await neFormOf(scope, year), sender),
+  ink2: async (scope, year, sender) => sruFiles(scope, await ink2FormOf(scope, year), sender),
 };
 
 /** The files that Skatteverket takes. `given` are details for this filing only, beside the stored ones. */

@@ -1,0 +1,59 @@
+import { type Books, type Scope, today } from '@bookkeeping/books/books';
+import { defineCollection } from '@bookkeeping/books/collections';
+import { change, getItem, listItems, setFields } from '@bookkeeping/books/items';
+import { companyOf } from '@bookkeeping/books/queries/settings';
+import { listYears } from '@bookkeeping/books/queries/years';
+import { daysBetween, type IsoDate, type Period, periodKey } from '@bookkeeping/ledger/dates';
+import { annualReportDue, incomeTaxDue } from '@bookkeeping/ledger/tax/due-dates';
+import { ecSalesDue } from '@bookkeeping/ledger/vat/due-dates';
+import { listEcSalesPeriods } from '../reports/ec-sales.ts';
+import type { FilingKind } from './filings.ts';
+
+/** What is handed in without an entry in the books, so only the user can say that it is done. */
+export type HandIn = Exclude<FilingKind, 'vat'> | 'annualReport';
+
+export interface Deadline {
+  readonly kind: HandIn;
+  readonly period: Period;
+  readonly due: IsoDate;
+}
+
+const HANDED_IN = defineCollection<{ readonly on: IsoDate }>('handedIn');
+
+/** Anything older was most likely handed in from another program. */
+const OVERDUE_DAYS_SHOWN = 60;
+
+function keyOf(kind: HandIn, period: Period): string {
+  return `${kind} ${periodKey(period)}`;
+}
+
+export async function handedInOn(scope: Scope, kind: HandIn, period: Period): Promise<IsoDate | undefined> {
+  return (await getItem(scope, HANDED_IN, keyOf(kind, period)))?.value.on;
+}
+
+export function setHandedIn(books: Books, kind: HandIn, period: Period, done: boolean): Promise<void> {
+  const on = done ? today(books) : undefined;
+  return books.write((tx) => setFields(tx, [change(HANDED_IN, keyOf(kind, period), { on })]));
+}
+
+async function allDeadlines(scope: Scope): Promise<Deadline[]> {
+  const { form } = await companyOf(scope);
+  const years = (await listYears(scope)).filter(({ verifications }) => verifications > 0);
+  const yearly = years.flatMap(({ start, end }): Deadline[] => {
+    const period = { start, end };
+    const taxReturn: Deadline = { kind: form === 'sole' ? 'ne' : 'ink2', period, due: incomeTaxDue(period, form) };
+    return form === 'sole' ? [taxReturn] : [{ kind: 'annualReport', period, due: annualReportDue(period) }, taxReturn];
+  });
+  const lists = await listEcSalesPeriods(scope);
+  return [...yearly, ...lists.map((period): Deadline => ({ kind: 'ec-sales', period, due: ecSalesDue(period) }))];
+}
+
+/** Besides the VAT: what is yet to be handed in for periods that are over, the most urgent first. */
+export async function listDeadlines(scope: Scope): Promise<Deadline[]> {
+  const day = today(scope);
+  const done = new Set((await listItems(scope, HANDED_IN)).flatMap(({ key, value }) => (value.on ? key : [])));
+  return (await allDeadlines(scope))
+    .filter(({ kind, period }) => period.end < day && !done.has(keyOf(kind, period)))
+    .filter(({ due }) => daysBetween(due, day) <= OVERDUE_DAYS_SHOWN)
+    .sort((one, other) => one.due.localeCompare(other.due));
+}

@@ -1,0 +1,39 @@
+import { type Scope, today } from '@bookkeeping/books/books';
+import { balancesAt } from '@bookkeeping/books/queries/balances';
+import { listYears } from '@bookkeeping/books/queries/years';
+import { contains } from '@bookkeeping/ledger/dates';
+import { VAT_TO_PAY } from '@bookkeeping/ledger/vat/settlement';
+import { listVatPeriods, needsFiling, type VatPeriodStatus } from './vat-periods.ts';
+
+export interface VatOutlook {
+  /** The earliest period to file, else the running one. Absent for a firm with no VAT to report. */
+  readonly next?: VatPeriodStatus;
+  /** Further periods that wait to be filed. */
+  readonly waiting: readonly VatPeriodStatus[];
+  /** A filed period whose payment is neither booked nor due yet. */
+  readonly unpaid?: VatPeriodStatus;
+}
+
+async function owesVat(scope: Scope): Promise<boolean> {
+  const last = (await listYears(scope)).pop();
+  return last !== undefined && ((await balancesAt(scope, last, last.end))[VAT_TO_PAY] ?? 0) < 0;
+}
+
+/**
+ * What to do next about VAT. An overdue period that is empty or lies in a closed year
+ * was most likely filed before the books came here, so it is left in peace.
+ */
+export async function vatOutlook(scope: Scope): Promise<VatOutlook> {
+  const day = today(scope);
+  const periods = await listVatPeriods(scope);
+  const closed = (await listYears(scope)).filter((year) => year.closed);
+  const bygone = ({ period, due, empty, state }: VatPeriodStatus): boolean =>
+    due < day && ((empty && state === 'open') || closed.some((year) => contains(year, period.end)));
+  const [first, ...waiting] = periods.filter((status) => needsFiling(status) && !bygone(status));
+  const payable = periods.find(({ state, due, boxes }) => state === 'filed' && due >= day && boxes['49'] > 0);
+  return {
+    next: first ?? periods.find(({ state }) => state === 'running'),
+    waiting,
+    unpaid: payable && (await owesVat(scope)) ? payable : undefined,
+  };
+}
