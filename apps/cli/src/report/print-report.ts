@@ -9,7 +9,11 @@ export function printNotes(notes: readonly ReportNote[], language: Language, pri
   for (const { level, text } of notes) print(`${NOTE_MARKS[level]}${printable(text[language])}`);
 }
 
-function sectionRows({ heading, lines }: ReportSection, columns: readonly ReportColumn[], language: Language): string[][] {
+function sectionRows(
+  { heading, lines }: ReportSection,
+  columns: readonly ReportColumn[],
+  language: Language,
+): string[][] {
   const named = columns.findIndex(({ kind }) => kind === 'text');
   const title = columns.map((_, index) => (index === named ? wordingIn(heading ?? '', language).toUpperCase() : ''));
   const rows = lines.map(({ cells }) => columns.map((column, index) => cellText(cells[index], column, language)));

@@ -49,7 +49,12 @@ async function report(books: Books, asked: string, options: ReportOptions): Prom
     if (!options.json) console.log(said.join('\n'));
   }
   if (options.json) printJson(figures?.[asked] ?? report);
-  if (options.json || writes) printNotes(report.notes.filter(({ level }) => level !== 'info'), language ?? 'en', console.error);
+  if (options.json || writes)
+    printNotes(
+      report.notes.filter(({ level }) => level !== 'info'),
+      language ?? 'en',
+      console.error,
+    );
   else printReport(report, language ?? 'en');
 }
 

@@ -49,7 +49,14 @@ describe('filing', () => {
       2650: -20_899_00,
       3740: -85,
     });
-    expect((await vatReturnOf(books, Q4)).boxes).toEqual({ '05': 100_003, 21: 1001, 10: 25_000, 30: 250, 48: 4351, 49: 20_899 });
+    expect((await vatReturnOf(books, Q4)).boxes).toEqual({
+      '05': 100_003,
+      21: 1001,
+      10: 25_000,
+      30: 250,
+      48: 4351,
+      49: 20_899,
+    });
     expect(await vatOutlook(books)).toMatchObject({ next: { state: 'running' }, unpaid: { period: Q4 } });
   });
 
@@ -78,7 +85,10 @@ describe('filing', () => {
   test('an empty period is filed with no verification; a running or changed one is refused', async () => {
     const books = await newBooks();
     await file(books, Q1);
-    expect([await states(books), await listVerifications(books, {})]).toEqual([['filed', 'open', 'open', 'open', 'running'], []]);
+    expect([await states(books), await listVerifications(books, {})]).toEqual([
+      ['filed', 'open', 'open', 'open', 'running'],
+      [],
+    ]);
     await expect(file(books, { start: '2027-01-01', end: '2027-03-31' })).rejects.toThrow('cannot be filed before');
     await book(books, sale('2026-12-01'));
     await expect(fileVat(books, { id: 'stale', period: Q4, boxes: { 49: 0 } })).rejects.toThrow('has changed');
@@ -108,7 +118,12 @@ describe('settlements from another program', () => {
 
   test('dated the day of filing, they belong to the earliest period that they empty', async () => {
     const books = await newBooks();
-    await book(books, sale('2026-02-01'), sale('2026-04-10'), settlement('2026-05-12', { 2611: 2500_00, 2650: -2500_00 }));
+    await book(
+      books,
+      sale('2026-02-01'),
+      sale('2026-04-10'),
+      settlement('2026-05-12', { 2611: 2500_00, 2650: -2500_00 }),
+    );
     expect((await states(books)).slice(0, 2)).toEqual(['filed', 'open']);
   });
 
@@ -120,7 +135,9 @@ describe('settlements from another program', () => {
     const books = await newBooks();
     await book(books, sale('2026-02-01'), settlement('2026-02-10', { 2611: 500_00, 1650: -500_00 }));
     const { found } = await checkVatPeriod(books, Q1);
-    expect(found.map(({ text }) => text.en)).toEqual([expect.stringMatching(/^Ver\. 2, “Moms”, moves 500,00.* left out/)]);
+    expect(found.map(({ text }) => text.en)).toEqual([
+      expect.stringMatching(/^Ver\. 2, “Moms”, moves 500,00.* left out/),
+    ]);
     expect((await states(books))[0]).toBe('open');
   });
 });
@@ -132,7 +149,10 @@ describe('periods', () => {
     const straddling = { start: '2026-04-01', end: '2026-06-30' };
     expect((await keys(books))[0]).toBe('2025-04-01..2025-06-30');
     await file(books, straddling);
-    expect((await listVerifications(books, {}))[0]).toMatchObject({ date: '2026-06-30', year: { start: '2026-05-01' } });
+    expect((await listVerifications(books, {}))[0]).toMatchObject({
+      date: '2026-06-30',
+      year: { start: '2026-05-01' },
+    });
   });
 
   test('an extended first year is one yearly period, unless the registration split it', async () => {
@@ -160,5 +180,8 @@ test('the checks find a sale without its VAT and a buyer without a number', asyn
   const books = await newBooks();
   await book(books, posting('2026-02-01', { 1930: 1500_00, 3001: -1000_00, 3308: -500_00 }));
   const { found } = await checkVatPeriod(books, Q1);
-  expect(found).toMatchObject([{ behind: { vatBoxes: expect.arrayContaining(['05', '10']) } }, { remedy: 'buyerNumbers' }]);
+  expect(found).toMatchObject([
+    { behind: { vatBoxes: expect.arrayContaining(['05', '10']) } },
+    { remedy: 'buyerNumbers' },
+  ]);
 });

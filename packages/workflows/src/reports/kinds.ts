@@ -8,6 +8,7 @@ import { TITLES } from '@bookkeeping/ledger/report/titles';
 import { generalLedger } from '../papers/general-ledger.ts';
 import { journal } from '../papers/journal.ts';
 import { processingHistory } from '../papers/processing-history.ts';
+import { systemDocumentation } from '../papers/system-documentation.ts';
 import { ecSalesListOf } from './ec-sales.ts';
 import { balanceSheetOf, incomeStatementOf, trialBalanceOf } from './statements.ts';
 import { ink2FormOf, neFormOf } from './tax-forms.ts';
@@ -134,6 +135,13 @@ const KINDS = {
     group: 'record',
     span: 'year',
     build: whole(processingHistory),
+  },
+  documentation: {
+    title: { sv: 'Systemdokumentation', en: 'System documentation' },
+    about: { sv: 'Hur bokföringen är ordnad', en: 'How the books are kept' },
+    group: 'record',
+    span: 'year',
+    build: whole(systemDocumentation),
   },
 } satisfies Record<string, ReportKind>;
 

@@ -44,18 +44,24 @@ const total = (lines: Record<string, string>) => sum(Object.values(lines).map((t
 
 test('the balance sheet balances on any accounts, and shows an opening difference as it is', () =>
   fc.assert(
-    fc.asyncProperty(fc.constantFrom<CompanyForm>('sole', 'ab'), transfers, amount, day, async (form, list, off, end) => {
-      const books = await booksWith(form, list);
-      const act = { kind: 'opening', opening: { balances: { 1930: off } } } as const;
-      await books.write((tx) => post(tx, { id: 'opening', postings: [], act, year: YEAR_2026 }));
-      const { lines, totalAssets, totalEquityAndLiabilities } = await balanceSheetOf(books, { ...YEAR_2026, end });
-      expect([total(lines.assets), total(lines.equityAndLiabilities), totalEquityAndLiabilities]).toEqual([
-        totalAssets,
-        totalAssets,
-        totalAssets,
-      ]);
-      expect(fromDecimal(lines.equityAndLiabilities['Differens i ingående balanser'] ?? '')).toBe(off);
-    }),
+    fc.asyncProperty(
+      fc.constantFrom<CompanyForm>('sole', 'ab'),
+      transfers,
+      amount,
+      day,
+      async (form, list, off, end) => {
+        const books = await booksWith(form, list);
+        const act = { kind: 'opening', opening: { balances: { 1930: off } } } as const;
+        await books.write((tx) => post(tx, { id: 'opening', postings: [], act, year: YEAR_2026 }));
+        const { lines, totalAssets, totalEquityAndLiabilities } = await balanceSheetOf(books, { ...YEAR_2026, end });
+        expect([total(lines.assets), total(lines.equityAndLiabilities), totalEquityAndLiabilities]).toEqual([
+          totalAssets,
+          totalAssets,
+          totalAssets,
+        ]);
+        expect(fromDecimal(lines.equityAndLiabilities['Differens i ingående balanser'] ?? '')).toBe(off);
+      },
+    ),
     RUNS,
   ));
 
@@ -86,7 +92,16 @@ test('the EC sales list agrees with boxes 35, 38 and 39', () => {
     fc.asyncProperty(fc.array(sale, { minLength: 1, maxLength: 30 }), day, async (sales, end) => {
       const books = await newBooks();
       const postings = sales.map(({ day, ...row }) =>
-        posting(day, {}, { rows: [{ account: 3108, ...row }, { account: 1510, amount: -row.amount }] }),
+        posting(
+          day,
+          {},
+          {
+            rows: [
+              { account: 3108, ...row },
+              { account: 1510, amount: -row.amount },
+            ],
+          },
+        ),
       );
       await book(books, ...postings);
       const period = { ...YEAR_2026, end };

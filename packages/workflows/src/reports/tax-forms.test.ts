@@ -55,7 +55,11 @@ describe('NE', () => {
   });
 
   test.each([
-    [cost('2026-03-01', 6110, -500), {}, 'R6 Övriga externa kostnader is negative, which Skatteverket does not accept. The cause is on account 6110.'],
+    [
+      cost('2026-03-01', 6110, -500),
+      {},
+      'R6 Övriga externa kostnader is negative, which Skatteverket does not accept. The cause is on account 6110.',
+    ],
     [cost('2026-03-01', 9100, 500), {}, 'account 9100'],
     [sale('2026-03-01', 1000), { R34: 301 }, 'at most 300 kr'],
   ])('a form that cannot be filed says why', async (entry, amounts, reason) => {
@@ -81,7 +85,11 @@ describe('INK2', () => {
     const books = await newBooks();
     const act = { kind: 'opening', opening: { balances: { 1930: 100_000_00, 2120: -100_000_00 } } } as const;
     await books.write((tx) => post(tx, { id: 'opening', postings: [], act, year: YEAR_2026 }));
-    await book(books, posting('2026-12-31', { 2120: 100_000_00, 8819: -100_000_00 }), cost('2026-03-02', 6110, 116_550));
+    await book(
+      books,
+      posting('2026-12-31', { 2120: 100_000_00, 8819: -100_000_00 }),
+      cost('2026-03-02', 6110, 116_550),
+    );
     expect((await ink2FormOf(books, YEAR_2026)).ink2s).toEqual({ 7750: 16_550, 7654: 2550, 7665: 4000, 7770: 10_000 });
     await createYear(books, YEAR_2027);
     await book(books, sale('2027-01-02', 30_000));
@@ -104,7 +112,9 @@ test('last year stands beside both statements, and its result is no part of this
   await book(books, sale('2026-01-05', 700), sale('2026-08-05', 300));
   await book(books, sale('2027-01-05', 200));
   const rows = ({ report }: { report: { sections: readonly { lines: readonly { cells: readonly unknown[] }[] }[] } }) =>
-    report.sections.flatMap(({ lines }) => lines.map(({ cells: [label, ...amounts] }) => [Object(label).sv, ...amounts]));
+    report.sections.flatMap(({ lines }) =>
+      lines.map(({ cells: [label, ...amounts] }) => [Object(label).sv, ...amounts]),
+    );
   expect(rows(await incomeStatementOf(books, YEAR_2027))).toContainEqual(['Nettoomsättning', 200_00, 1000_00]);
   const january = await incomeStatementOf(books, { ...YEAR_2027, end: '2027-01-31' });
   expect(rows(january)).toContainEqual(['Nettoomsättning', 200_00, 700_00]);
