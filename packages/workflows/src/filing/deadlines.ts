@@ -23,6 +23,21 @@ const HANDED_IN = defineCollection<{ readonly on: IsoDate }>('handedIn');
 /** Anything older was most likely handed in from another program. */
 const OVERDUE_DAYS_SHOWN = 60;
 
+const DUE_DATES: Record<HandIn, (period: Period) => IsoDate> = {
+  'ec-sales': ecSalesDue,
+  ne: (year) => incomeTaxDue(year, 'sole'),
+  ink2: (year) => incomeTaxDue(year, 'ab'),
+  annualReport: annualReportDue,
+};
+
+export function isHandIn(kind: string): kind is HandIn {
+  return Object.hasOwn(DUE_DATES, kind);
+}
+
+export function dueOf(kind: HandIn, period: Period): IsoDate {
+  return DUE_DATES[kind](period);
+}
+
 function keyOf(kind: HandIn, period: Period): string {
   return `${kind} ${periodKey(period)}`;
 }
@@ -39,13 +54,14 @@ export function setHandedIn(books: Books, kind: HandIn, period: Period, done: bo
 async function allDeadlines(scope: Scope): Promise<Deadline[]> {
   const { form } = await companyOf(scope);
   const years = (await listYears(scope)).filter(({ verifications }) => verifications > 0);
-  const yearly = years.flatMap(({ start, end }): Deadline[] => {
-    const period = { start, end };
-    const taxReturn: Deadline = { kind: form === 'sole' ? 'ne' : 'ink2', period, due: incomeTaxDue(period, form) };
-    return form === 'sole' ? [taxReturn] : [{ kind: 'annualReport', period, due: annualReportDue(period) }, taxReturn];
-  });
-  const lists = await listEcSalesPeriods(scope);
-  return [...yearly, ...lists.map((period): Deadline => ({ kind: 'ec-sales', period, due: ecSalesDue(period) }))];
+  const yearly: HandIn[] = form === 'sole' ? ['ne'] : ['annualReport', 'ink2'];
+  const deadline = (kind: HandIn, { start, end }: Period): Deadline => {
+    return { kind, period: { start, end }, due: dueOf(kind, { start, end }) };
+  };
+  return [
+    ...years.flatMap((year) => yearly.map((kind) => deadline(kind, year))),
+    ...(await listEcSalesPeriods(scope)).map((period) => deadline('ec-sales', period)),
+  ];
 }
 
 /** Besides the VAT: what is yet to be handed in for periods that are over, the most urgent first. */

@@ -1,6 +1,7 @@
 import { type Scope, today } from '@bookkeeping/books/books';
+import { coverageOf } from '@bookkeeping/books/queries/acts';
 import { listYears } from '@bookkeeping/books/queries/years';
-import { contains, type Period } from '@bookkeeping/ledger/dates';
+import { addDays, contains, daysBetween, type Period } from '@bookkeeping/ledger/dates';
 import { refuse } from '@bookkeeping/ledger/entry/refusals';
 import { yearOf } from '@bookkeeping/ledger/fiscal-year';
 import { listVatPeriods } from '../filing/vat-periods.ts';
@@ -35,4 +36,15 @@ export async function completePeriod(scope: Scope, name: ReportName, { start, en
   const periods = await reportPeriods(scope, name, year);
   const around = (date ? periods.find((period) => contains(period, date)) : (over(periods) ?? periods[0])) ?? year;
   return { start: start ?? around.start, end: end ?? around.end };
+}
+
+const MOST_ON_SCREEN = 2000;
+
+/** Splits a period in halves until each part has few enough verifications to be listed at once. */
+export async function screenfulsOf(scope: Scope, period: Period): Promise<Period[]> {
+  const { count } = await coverageOf(scope, 'closing', period);
+  if (count <= MOST_ON_SCREEN || period.start >= period.end) return [period];
+  const middle = addDays(period.start, Math.floor(daysBetween(period.start, period.end) / 2));
+  const first = await screenfulsOf(scope, { start: period.start, end: middle });
+  return [...first, ...(await screenfulsOf(scope, { start: addDays(middle, 1), end: period.end }))];
 }

@@ -1,0 +1,50 @@
+import { type VatOutlook, vatOutlook } from '@bookkeeping/workflows/filing/vat-outlook';
+import { needsFiling, type VatPeriodStatus } from '@bookkeeping/workflows/filing/vat-periods';
+import type { ReactElement } from 'react';
+import { useBooksQuery } from '../../../data/use-books-query';
+import { useNavigate } from '../../../navigation/routes';
+import { Button } from '../../../ui/button';
+import { Sign } from '../../../ui/sign';
+import { Text } from '../../../ui/text';
+import { datesOf } from '../period-words';
+import { VatFigure } from '../vat-figure';
+import { useStrings } from './strings';
+
+/** That of the sign with its figure, so that nothing below it jumps. */
+const WAITING_HEIGHT = 173;
+
+export function useVatOutlook(): VatOutlook | undefined {
+  return useBooksQuery(['reports', 'vatOutlook'], vatOutlook).data;
+}
+
+function NextStep({ status }: { readonly status: VatPeriodStatus }): ReactElement | null {
+  const t = useStrings();
+  const navigation = useNavigate();
+  const period = datesOf(status.period);
+  if (needsFiling(status)) {
+    const label = t(status.state === 'changed' ? 'changed' : 'open');
+    return <Button label={label} onPress={() => navigation.navigate('VatFiling', period)} />;
+  }
+  if (status.empty) return null;
+  return <Button label={t('seeVat')} onPress={() => navigation.navigate('Report', { name: 'vat', ...period })} />;
+}
+
+export function VatSign(): ReactElement {
+  const t = useStrings();
+  const outlook = useVatOutlook();
+  if (!outlook) return <Sign label={t('vat')} style={{ minHeight: WAITING_HEIGHT }} />;
+  if (!outlook.next) {
+    return (
+      <Sign label={t('vat')}>
+        <Text variant="title">{t('noVat')}</Text>
+        <Text tone="muted">{t('noVatWhy')}</Text>
+      </Sign>
+    );
+  }
+  return (
+    <Sign>
+      <VatFigure status={outlook.next} />
+      <NextStep status={outlook.next} />
+    </Sign>
+  );
+}

@@ -1,0 +1,9 @@
+export { EuSalesScreen } from './filing/eu-sales-screen';
+export { HandInScreen } from './filing/hand-in-screen';
+export { TaxInputsScreen } from './filing/tax-inputs-screen';
+export { VatFilingScreen } from './filing/vat-filing-screen';
+export { DeadlineRows } from './home/deadline-rows';
+export { YearSoFarSection } from './home/year-so-far';
+export { ReportScreen } from './report/report-screen';
+export { ReportsScreen } from './reports-screen';
+export { VerificationPdfSection } from './verification-pdf';
