@@ -70,13 +70,22 @@ function EcSalesRows({ year }: { readonly year: Period }): ReactElement[] | Reac
     .reverse();
 }
 
-function PeriodButton({ year, value, onChange }: { year: Period; value: Period; onChange(period: Period): void }): ReactElement {
+function PeriodButton({
+  year,
+  value,
+  onChange,
+}: {
+  year: Period;
+  value: Period;
+  onChange(period: Period): void;
+}): ReactElement {
   const t = useStrings();
   const words = usePeriodWords();
   const [open, setOpen] = useState(false);
   const parts = [...periodsWithin(year, quarterOf), ...periodsWithin(year, monthOf)];
   const periods = [year, ...parts.filter(({ start, end }) => end <= year.end && start >= monthOf(year.start).start)];
-  const label = (period: Period): string => (periodKey(period) === periodKey(year) ? t('wholeYear') : words.title(period));
+  const label = (period: Period): string =>
+    periodKey(period) === periodKey(year) ? t('wholeYear') : words.title(period);
   return (
     <>
       <Button kind="plain" icon={CalendarRange} label={label(value)} onPress={() => setOpen(true)} />

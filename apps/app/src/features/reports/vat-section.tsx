@@ -59,7 +59,9 @@ function PeriodRow({ status }: { readonly status: VatPeriodStatus }): ReactEleme
         </View>
       }
       onPress={() =>
-        needsFiling(status) ? navigation.navigate('VatFiling', period) : navigation.navigate('Report', { name: 'vat', ...period })
+        needsFiling(status)
+          ? navigation.navigate('VatFiling', period)
+          : navigation.navigate('Report', { name: 'vat', ...period })
       }
     />
   );

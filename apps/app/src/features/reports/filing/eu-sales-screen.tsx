@@ -37,7 +37,9 @@ function BuyerSheet({ sale, sales, onClose }: BuyerSheetProps): ReactElement {
   const [typed, setTyped] = useState(sale.buyer ?? '');
   const { counterparty, text } = sale.verification;
   const sameBuyer = sales.filter(
-    (other) => other.verificationId === sale.verificationId || (counterparty !== '' && other.verification.counterparty === counterparty && other.buyer === undefined),
+    (other) =>
+      other.verificationId === sale.verificationId ||
+      (counterparty !== '' && other.verification.counterparty === counterparty && other.buyer === undefined),
   );
   const save = useAction(
     async (number: string | null) => {
@@ -65,7 +67,9 @@ function BuyerSheet({ sale, sales, onClose }: BuyerSheetProps): ReactElement {
         autoCorrect={false}
         maxLength={24}
       />
-      {sale.vatBox === EC_COLUMNS.services && <Button kind="plain" label={t('buyerNone')} onPress={() => save.run(null)} />}
+      {sale.vatBox === EC_COLUMNS.services && (
+        <Button kind="plain" label={t('buyerNone')} onPress={() => save.run(null)} />
+      )}
     </Sheet>
   );
 }
@@ -108,7 +112,12 @@ export function EuSalesScreen({ route, navigation }: ScreenProps<'EuSales'>): Re
       <Loaded query={query}>
         {(sales) => (
           <>
-            <LongList items={sales} keyOf={({ key }) => key} renderItem={row} empty={<Empty icon={Globe} title={t('noEuSales')} />} />
+            <LongList
+              items={sales}
+              keyOf={({ key }) => key}
+              renderItem={row}
+              empty={<Empty icon={Globe} title={t('noEuSales')} />}
+            />
             {editing && <BuyerSheet sale={editing} sales={sales} onClose={() => setEditing(undefined)} />}
           </>
         )}

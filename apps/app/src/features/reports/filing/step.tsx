@@ -8,7 +8,15 @@ import { Plate } from '../../../ui/plate';
 import { Text } from '../../../ui/text';
 import { size, space, useColors } from '../../../ui/theme';
 
-export function Step({ number, title, children }: { number: number; title: string; children: ReactNode }): ReactElement {
+export function Step({
+  number,
+  title,
+  children,
+}: {
+  number: number;
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   const colors = useColors();
   return (
     <Stack gap="m">

@@ -19,10 +19,19 @@ export const useStrings = defineStrings('filing', {
   getNamed: { sv: 'Hämta {{name}}', en: 'Get {{name}}' },
   openSite: { sv: 'Öppna skatteverket.se', en: 'Open skatteverket.se' },
   detailsNeeded: { sv: 'Skatteverket vill ha det här i filen.', en: 'Skatteverket wants this in the file.' },
-  orgNumberWrong: { sv: 'Numret stämmer inte. Kontrollera siffrorna.', en: 'The number is not right. Check the digits.' },
+  orgNumberWrong: {
+    sv: 'Numret stämmer inte. Kontrollera siffrorna.',
+    en: 'The number is not right. Check the digits.',
+  },
   postalCodeWrong: { sv: 'Ett postnummer har fem siffror.', en: 'A postal code has five digits.' },
-  phoneWrong: { sv: 'Skriv numret med riktnummer, som 070-123 45 67.', en: 'Include the area code, as in 070-123 45 67.' },
-  mendFirst: { sv: 'Rätta det som är markerat ovan, så kan du hämta filen.', en: 'Mend what is marked above to get the file.' },
+  phoneWrong: {
+    sv: 'Skriv numret med riktnummer, som 070-123 45 67.',
+    en: 'Include the area code, as in 070-123 45 67.',
+  },
+  mendFirst: {
+    sv: 'Rätta det som är markerat ovan, så kan du hämta filen.',
+    en: 'Mend what is marked above to get the file.',
+  },
   settle: { sv: 'Bokför', en: 'Book it' },
   settleWhy: {
     sv: 'När du har skrivit under bokför vi momsen och låser perioden. Dyker ett kvitto upp senare hjälper vi dig att rätta.',

@@ -63,7 +63,8 @@ function InputsForm({ year, fields, answers }: FormProps): ReactElement {
     }),
   );
 
-  const isUsual = ({ key, proposed, typed }: TypedField): boolean => key in FIELD_HELP || proposed !== 0 || typed !== undefined;
+  const isUsual = ({ key, proposed, typed }: TypedField): boolean =>
+    key in FIELD_HELP || proposed !== 0 || typed !== undefined;
   function input(field: TypedField): ReactElement {
     const { key, name, label, proposed } = field;
     const help = FIELD_HELP[key];

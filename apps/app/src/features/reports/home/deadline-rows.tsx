@@ -20,7 +20,9 @@ export function DeadlineRows(): ReactElement {
   const { data: deadlines = [] } = useBooksQuery(['reports', 'deadlines'], listDeadlines);
 
   const vatTitle = ({ state, period }: VatPeriodStatus): string =>
-    t(state === 'filed' ? 'vatUnpaid' : state === 'changed' ? 'vatChanged' : 'vatWaits', { period: words.name(period) });
+    t(state === 'filed' ? 'vatUnpaid' : state === 'changed' ? 'vatChanged' : 'vatWaits', {
+      period: words.name(period),
+    });
   const rows = [
     ...[...waiting.slice(0, MOST_WAITING_PERIODS), ...(unpaid ? [unpaid] : [])].map((status) => ({
       title: vatTitle(status),

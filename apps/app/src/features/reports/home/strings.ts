@@ -21,7 +21,10 @@ export const useStrings = defineStrings('reportsHome', {
   income: { sv: 'Intäkter', en: 'Income' },
   costs: { sv: 'Kostnader', en: 'Costs' },
   chart: { sv: 'Intäkter och kostnader per månad', en: 'Income and costs by month' },
-  month: { sv: '{{month}}: intäkter {{income}}, kostnader {{costs}}', en: '{{month}}: income {{income}}, costs {{costs}}' },
+  month: {
+    sv: '{{month}}: intäkter {{income}}, kostnader {{costs}}',
+    en: '{{month}}: income {{income}}, costs {{costs}}',
+  },
   setAside: { sv: 'Lägg undan till skatt', en: 'Set aside for tax' },
   setAsideWhy: {
     sv: 'Egenavgifter och inkomstskatt, lite i överkant. Dra av den preliminärskatt som du redan har betalat.',

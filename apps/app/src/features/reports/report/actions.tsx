@@ -48,10 +48,20 @@ function useFilingStep({ name, period }: ReportProps): { label: string; due: boo
   const vat = useVatPeriods()?.find((status) => periodKey(status.period) === periodKey(period));
   if (!isFilingKind(name) || period.end >= today) return undefined;
   if (name !== 'vat') {
-    return { label: t('handIn'), due: true, open: () => navigation.navigate('HandIn', { kind: name, ...period }, { pop: true }) };
+    return {
+      label: t('handIn'),
+      due: true,
+      open: () => navigation.navigate('HandIn', { kind: name, ...period }, { pop: true }),
+    };
   }
   const due = vat !== undefined && needsFiling(vat);
-  return vat && { label: t(due ? 'fileVat' : 'seeFiling'), due, open: () => navigation.navigate('VatFiling', period, { pop: true }) };
+  return (
+    vat && {
+      label: t(due ? 'fileVat' : 'seeFiling'),
+      due,
+      open: () => navigation.navigate('VatFiling', period, { pop: true }),
+    }
+  );
 }
 
 export function ReportFooter({ name, period }: ReportProps): ReactElement {

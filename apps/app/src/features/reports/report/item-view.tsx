@@ -39,6 +39,7 @@ function Heading({ heading, columns = [], first }: HeadingItem & { readonly firs
 export function ItemView({ item, onOpen }: { readonly item: Item; readonly onOpen: OpenBehind }): ReactElement {
   const language = useLanguage();
   if (item.kind === 'line') return <LineRow item={item} onOpen={onOpen} />;
-  if (item.kind === 'paragraph') return <Text style={{ paddingVertical: space.s }}>{wordingIn(item.text, language)}</Text>;
+  if (item.kind === 'paragraph')
+    return <Text style={{ paddingVertical: space.s }}>{wordingIn(item.text, language)}</Text>;
   return <Heading kind="heading" heading={item.heading} columns={item.columns} first={item.key === '0'} />;
 }

@@ -20,16 +20,23 @@ export type Item = Unkeyed & { readonly key: string };
 
 /** A report as one flat list, so that a long one can be drawn a screenful at a time. */
 export function itemsOf(report: Report, withParts: boolean): Item[] {
-  const items = report.sections.flatMap(({ heading, paragraphs = [], columns = report.columns, lines }, index): Unkeyed[] => [
-    ...(heading !== undefined || index === 0
-      ? [{ kind: 'heading' as const, heading, columns: lines.length > 0 ? columns : undefined }]
-      : []),
-    ...paragraphs.map((text) => ({ kind: 'paragraph' as const, text })),
-    ...lines.flatMap((line): LineItem[] => [
-      { kind: 'line', line, columns },
-      ...((withParts && line.parts) || []).map((part) => ({ kind: 'line' as const, line: part, columns, part: true })),
-    ]),
-  ]);
+  const items = report.sections.flatMap(
+    ({ heading, paragraphs = [], columns = report.columns, lines }, index): Unkeyed[] => [
+      ...(heading !== undefined || index === 0
+        ? [{ kind: 'heading' as const, heading, columns: lines.length > 0 ? columns : undefined }]
+        : []),
+      ...paragraphs.map((text) => ({ kind: 'paragraph' as const, text })),
+      ...lines.flatMap((line): LineItem[] => [
+        { kind: 'line', line, columns },
+        ...((withParts && line.parts) || []).map((part) => ({
+          kind: 'line' as const,
+          line: part,
+          columns,
+          part: true,
+        })),
+      ]),
+    ],
+  );
   return items.map((item, index) => ({ ...item, key: String(index) }));
 }
 

@@ -36,7 +36,9 @@ export function useTable(columns: readonly ReportColumn[]): boolean {
 }
 
 function Code({ text }: { readonly text: string }): ReactElement {
-  return <View style={{ minWidth: 44, alignItems: 'flex-start' }}>{text !== '' && <Plate size="small">{text}</Plate>}</View>;
+  return (
+    <View style={{ minWidth: 44, alignItems: 'flex-start' }}>{text !== '' && <Plate size="small">{text}</Plate>}</View>
+  );
 }
 
 function TableCells({ cells, variant }: CellsProps): ReactElement[] {
@@ -151,11 +153,23 @@ export function LineRow({ item, onOpen }: { readonly item: LineItem; readonly on
 const useStyles = makeStyles((colors) => ({
   row: { marginHorizontal: -space.s, borderBottomWidth: 1, borderColor: colors.hairline },
   across: { flexDirection: 'row' },
-  cells: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.target + space.xs, padding: space.s },
+  cells: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.target + space.xs,
+    padding: space.s,
+  },
   wide: { flex: 1 },
   part: { minHeight: size.target, paddingLeft: space.xl },
   beside: { width: WIDTHS.ore + space.m, justifyContent: 'center', paddingRight: space.s },
-  below: { alignSelf: 'flex-end', marginTop: -space.m, minHeight: 32, justifyContent: 'center', paddingHorizontal: space.s },
+  below: {
+    alignSelf: 'flex-end',
+    marginTop: -space.m,
+    minHeight: 32,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+  },
   heading: { backgroundColor: colors.panel },
   sum: {},
   total: { marginTop: space.m, borderBottomWidth: 0, borderRadius: size.radius, backgroundColor: colors.panel },

@@ -53,7 +53,9 @@ function usePart(name: ReportName, period: Period): { shown?: Period; picker?: R
   if (!enabled) return { shown: period };
   if (!data || data.length === 1) return { shown: data?.[0] };
   const options = data.map((part, value) => ({ value, label: words.title(part) }));
-  const picker = <Select label={t('showing')} help={t('showingWhy')} options={options} value={index} onChange={setIndex} />;
+  const picker = (
+    <Select label={t('showing')} help={t('showingWhy')} options={options} value={index} onChange={setIndex} />
+  );
   return { shown: data[index] ?? data[0], picker };
 }
 
@@ -71,7 +73,11 @@ function ReportView({ name, period }: { readonly name: ReportName; readonly peri
   });
   const report = query.data?.report;
   const items = useMemo(() => (report ? itemsOf(report, withParts) : []), [report, withParts]);
-  const heading = { title: say(kind.title), subtitle: words.title(period), width: kind.group === 'record' ? 'wide' : 'reading' } as const;
+  const heading = {
+    title: say(kind.title),
+    subtitle: words.title(period),
+    width: kind.group === 'record' ? 'wide' : 'reading',
+  } as const;
   if (!report) {
     return (
       <Screen {...heading}>
@@ -87,8 +93,17 @@ function ReportView({ name, period }: { readonly name: ReportName; readonly peri
       {picker}
       <Notes notes={warnings} period={period} />
       <Inline wrap>
-        {hasParts && <Chip icon={ListTree} label={t('showAccounts')} selected={withParts} onPress={() => setWithParts(!withParts)} />}
-        {kind.form && <Chip icon={PencilLine} label={t('taxInputs')} onPress={() => navigation.navigate('TaxInputs', period)} />}
+        {hasParts && (
+          <Chip
+            icon={ListTree}
+            label={t('showAccounts')}
+            selected={withParts}
+            onPress={() => setWithParts(!withParts)}
+          />
+        )}
+        {kind.form && (
+          <Chip icon={PencilLine} label={t('taxInputs')} onPress={() => navigation.navigate('TaxInputs', period)} />
+        )}
       </Inline>
     </Stack>
   );
