@@ -83,6 +83,11 @@ export interface FieldSource {
   readonly side: Side;
 }
 
+/** On a line of adjustments the amount is positive, so its label tells which way it goes. */
+export function signed<Field extends FormField>(field: Field, raises: boolean): Field {
+  return { ...field, label: `${field.label} (${raises ? '+' : '−'})` };
+}
+
 export function fieldLine(
   field: FormField,
   kronor: number,

@@ -17,6 +17,7 @@ import {
   kronorOn,
   negativeNote,
   type SruForm,
+  signed,
   type TaxForm,
   withoutZeros,
   yearFields,
@@ -49,7 +50,8 @@ export interface Ink2Form extends TaxForm {
 }
 
 const INK2R_FIELDS = INK2.INK2R_SECTIONS.flatMap(([, fields]) => fields);
-const INK2S_FIELDS = [...INK2.INK2S_BOOKED, ...INK2.INK2S_ADJUSTMENTS, ...INK2.INK2S_OUTCOME];
+const INK2S_STEPS = [...INK2.INK2S_BOOKED, ...INK2.INK2S_ADJUSTMENTS];
+const INK2S_FIELDS = [...INK2S_STEPS.map((field) => signed(field, field.side === 'credit')), ...INK2.INK2S_OUTCOME];
 const RESULTS = [...INK2.INK2R_RESULT, ...INK2.INK2S_OUTCOME];
 const EQUITY_CODES = [7301, 7302];
 const CORPORATE_TAX: Phrase = { sv: 'Bolagsskatt', en: 'Corporate tax' };

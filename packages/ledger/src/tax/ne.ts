@@ -19,6 +19,7 @@ import {
   negativeNote,
   onAccounts,
   type SruForm,
+  signed,
   TAX_FREE,
   type TaxForm,
   withoutZeros,
@@ -58,7 +59,11 @@ const SECTIONS: readonly (readonly [Phrase, readonly FormField[]])[] = [
   [{ sv: 'Kostnader', en: 'Costs' }, [...NE.NE_COSTS, NE.NE_RESULT]],
   [
     { sv: 'Sidan 2: skattemässiga justeringar', en: 'Page 2: tax adjustments' },
-    [...NE.NE_STEPS, NE.NE_SURPLUS, NE.NE_DEFICIT],
+    [
+      ...NE.NE_STEPS.map((step) => (step.effect === '=' ? step : signed(step, step.effect === '+'))),
+      NE.NE_SURPLUS,
+      NE.NE_DEFICIT,
+    ],
   ],
 ];
 const ALL_FIELDS = SECTIONS.flatMap(([, fields]) => fields);

@@ -57,7 +57,9 @@ describe('filing', () => {
       48: 4351,
       49: 20_899,
     });
-    expect(await vatOutlook(books)).toMatchObject({ next: { state: 'running' }, unpaid: { period: Q4 } });
+    expect((await vatOutlook(books)).next).toMatchObject({ state: 'filed', period: Q4 });
+    await book(books, posting('2026-12-31', { 2650: 20_899_00, 1930: -20_899_00 }));
+    expect((await vatOutlook(books)).next).toMatchObject({ state: 'running' });
   });
 
   test('a late receipt marks the period as changed, and filing again books only the difference', async () => {

@@ -34,7 +34,7 @@ test('the VAT file has the boxes in the order of the DTD, and is only made for a
 });
 
 test("the EC sales file asks for a phone number and for each buyer's number", async () => {
-  const books = await newBooks({ contact: 'Åsa; Berg\n' });
+  const books = await newBooks({ contact: 'Åsa; Ċosić\n' });
   const sale = posting('2026-10-05', { 1510: 48_000_90, 3308: -48_000_90 });
   await book(books, sale);
   await expect(taxFiles(books, 'ec-sales', Q4)).rejects.toThrow('phone number');
@@ -46,7 +46,7 @@ test("the EC sales file asks for a phone number and for each buyer's number", as
   await setBuyerNumber(books, [sale.id], 'de 399.817.265');
   expect(linesOf((await taxFiles(books, 'ec-sales', Q4, given))[0])).toEqual([
     'SKV574008;',
-    '556000017501;26-4;Åsa Berg;08-123456',
+    '556000017501;26-4;Åsa Cosic;08-123456',
     'DE399817265;;;48000;',
   ]);
   expect((await listDeadlines(books)).map(({ kind, due }) => `${kind} ${due}`)).toEqual([

@@ -6,12 +6,10 @@ import { VAT_TO_PAY } from '@bookkeeping/ledger/vat/settlement';
 import { listVatPeriods, needsFiling, type VatPeriodStatus } from './vat-periods.ts';
 
 export interface VatOutlook {
-  /** The earliest period to file, else the running one. Absent for a firm with no VAT to report. */
+  /** The earliest period to file, else one to pay, else the running one. Absent for a firm with no VAT to report. */
   readonly next?: VatPeriodStatus;
-  /** Further periods that wait to be filed. */
+  /** Further periods to file or to pay. */
   readonly waiting: readonly VatPeriodStatus[];
-  /** A filed period whose payment is neither booked nor due yet. */
-  readonly unpaid?: VatPeriodStatus;
 }
 
 async function owesVat(scope: Scope): Promise<boolean> {
@@ -29,11 +27,10 @@ export async function vatOutlook(scope: Scope): Promise<VatOutlook> {
   const closed = (await listYears(scope)).filter((year) => year.closed);
   const bygone = ({ period, due, empty, state }: VatPeriodStatus): boolean =>
     due < day && ((empty && state === 'open') || closed.some((year) => contains(year, period.end)));
-  const [first, ...waiting] = periods.filter((status) => needsFiling(status) && !bygone(status));
-  const payable = periods.find(({ state, due, boxes }) => state === 'filed' && due >= day && boxes['49'] > 0);
-  return {
-    next: first ?? periods.find(({ state }) => state === 'running'),
-    waiting,
-    unpaid: payable && (await owesVat(scope)) ? payable : undefined,
-  };
+  const payable = periods.filter(({ state, due, boxes }) => state === 'filed' && due >= day && boxes['49'] > 0);
+  const [first, ...waiting] = [
+    ...periods.filter((status) => needsFiling(status) && !bygone(status)),
+    ...(payable.length > 0 && (await owesVat(scope)) ? payable : []),
+  ];
+  return { next: first ?? periods.find(({ state }) => state === 'running'), waiting };
 }

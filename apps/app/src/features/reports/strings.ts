@@ -29,6 +29,7 @@ export const useStrings = defineStrings('reports', {
   shareCsv: { sv: 'Dela som kalkylblad (CSV)', en: 'Share as a spreadsheet (CSV)' },
   making: { sv: 'Skapar filen', en: 'Making the file' },
   showAccounts: { sv: 'Visa konton', en: 'Show accounts' },
+  lastYear: { sv: 'Förra året {{amount}}', en: 'Last year {{amount}}' },
   showing: { sv: 'Visar', en: 'Showing' },
   showingWhy: {
     sv: 'Perioden är så stor att den visas i delar. Filer som du delar får med hela.',

@@ -14,11 +14,12 @@ const useStrings = defineStrings('vatFigure', {
   changedBack: { sv: 'Moms att få tillbaka efter rättelse', en: 'VAT to get back after a correction' },
   filedPay: { sv: 'Deklarerad moms', en: 'VAT filed' },
   filedBack: { sv: 'Deklarerad moms att få tillbaka', en: 'VAT filed, to get back' },
+  unpaid: { sv: 'Deklarerad. Betala senast {{date}}', en: 'Filed. Pay by {{date}}' },
   changed: { sv: 'Ändrad efter att du deklarerade', en: 'Changed since you filed it' },
 });
 
 /** A period's VAT in one figure, for a sign. */
-export function VatFigure({ status }: { readonly status: VatPeriodStatus }): ReactElement {
+export function VatFigure({ status, unpaid }: { status: VatPeriodStatus; unpaid?: boolean }): ReactElement {
   const t = useStrings();
   const words = usePeriodWords();
   const { state, period, due, boxes, toPay } = status;
@@ -26,11 +27,12 @@ export function VatFigure({ status }: { readonly status: VatPeriodStatus }): Rea
   return (
     <>
       <Text variant="strong" tone="muted">
-        {t(`${state}${amount < 0 ? 'Back' : 'Pay'}`)}
+        {t(unpaid ? 'openPay' : `${state}${amount < 0 ? 'Back' : 'Pay'}`)}
       </Text>
       <Amount variant="display" ore={Math.abs(amount)} currency="SEK" whole />
       <Text>
         <Text variant="strong">{words.title(period)}</Text>
+        {unpaid && `\n${t('unpaid', { date: words.day(due) })}`}
         {state !== 'filed' && `\n${state === 'changed' ? t('changed') : words.due(due)}`}
       </Text>
     </>

@@ -2,7 +2,7 @@ import type { Period } from '@bookkeeping/ledger/dates';
 import { dueOf, type HandIn, handedInOn, isHandIn, setHandedIn } from '@bookkeeping/workflows/filing/deadlines';
 import { REPORT_KINDS, type ReportName } from '@bookkeeping/workflows/reports/kinds';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useBooks } from '../../../data/books';
 import { Loaded } from '../../../data/loaded';
@@ -32,7 +32,13 @@ function ReportLink({ name, period }: { readonly name: ReportName; readonly peri
   return <ListRow icon={FileText} title={say(REPORT_KINDS[name].title)} subtitle={t('seeFormHolds')} onPress={open} />;
 }
 
-function FormSteps({ kind, period }: { kind: Exclude<HandIn, 'annualReport'>; period: Period }): ReactElement {
+interface FormStepsProps {
+  readonly kind: Exclude<HandIn, 'annualReport'>;
+  readonly period: Period;
+  readonly onFetched?: () => void;
+}
+
+function FormSteps({ kind, period, onFetched }: FormStepsProps): ReactElement {
   const t = useStrings();
   const query = useBooksQuery(['reports', 'one', kind, period], (books) => REPORT_KINDS[kind].build(books, period));
   return (
@@ -47,7 +53,7 @@ function FormSteps({ kind, period }: { kind: Exclude<HandIn, 'annualReport'>; pe
             {notes.some(({ level }) => level === 'fault') ? (
               <Text tone="muted">{t('mendFirst')}</Text>
             ) : (
-              <HandOver kind={kind} period={period} />
+              <HandOver kind={kind} period={period} onFetched={onFetched} />
             )}
           </Step>
         </>
@@ -63,6 +69,7 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
   const words = usePeriodWords();
   const books = useBooks();
   const { data: on } = useBooksQuery(['reports', 'handedIn', kind, period], (books) => handedInOn(books, kind, period));
+  const [ready, setReady] = useState(kind === 'annualReport');
   const mark = useAction((done: boolean) => setHandedIn(books, kind, period, done));
   return (
     <Screen
@@ -70,10 +77,8 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
       sign={
         <Sign label={words.title(period)}>
           <Text variant="title">{on ? t('handedInOn', { date: words.day(on) }) : words.due(dueOf(kind, period))}</Text>
-          {on && <Button kind="plain" label={common('undo')} onPress={() => mark.run(false)} />}
         </Sign>
       }
-      footer={on === null && <Button kind="go" label={t('handedIn')} busy={mark.busy} onPress={() => mark.run(true)} />}
     >
       {kind === 'annualReport' ? (
         <View>
@@ -82,7 +87,15 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
           <ReportLink name="balance" period={period} />
         </View>
       ) : (
-        <FormSteps kind={kind} period={period} />
+        <FormSteps kind={kind} period={period} onFetched={on ? undefined : () => setReady(true)} />
+      )}
+      {on === null && (
+        <Button kind={ready ? 'go' : 'outline'} label={t('handedIn')} busy={mark.busy} onPress={() => mark.run(true)} />
+      )}
+      {on && (
+        <Notice kind="good" action={{ label: common('undo'), onPress: () => mark.run(false) }}>
+          {t('offTheList')}
+        </Notice>
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useAction } from '../../../data/use-action';
 import { useBooksQuery } from '../../../data/use-books-query';
 import { usePhrase } from '../../../language/language';
 import { shareFile } from '../../../platform/share';
-import { Button, ButtonRow } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Fill, Inline, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { DetailsForm } from './details-form';
@@ -23,34 +23,33 @@ const SKATTEVERKET = 'https://www.skatteverket.se';
 interface HandOverProps {
   readonly kind: FilingKind;
   readonly period: Period;
-  readonly onShared?: () => void;
+  /** Called when every file has been fetched. With it, fetching them is the screen's main action until then. */
+  readonly onFetched?: () => void;
 }
 
-function FileButton({ file, label, onShared }: { file: TaxFile; label: string; onShared?(): void }): ReactElement {
-  const [shared, setShared] = useState<TaxFile>();
-  const share = useAction(async () => {
-    await shareFile(file);
-    setShared(file);
-    onShared?.();
-  });
-  return <Button icon={shared === file ? Check : Download} label={label} busy={share.busy} onPress={share.run} />;
-}
-
-function Files({ kind, period, onShared }: HandOverProps): ReactElement {
+function FileButtons({ files, onFetched }: { files: readonly TaxFile[]; onFetched?(): void }): ReactElement[] {
   const t = useStrings();
+  const [fetched, setFetched] = useState<readonly TaxFile[]>([]);
+  const waiting = files.filter((file) => !fetched.includes(file));
+  const share = useAction(async (file: TaxFile) => {
+    await shareFile(file);
+    setFetched([...fetched, file]);
+    if (waiting.every((other) => other === file)) onFetched?.();
+  });
+  return files.map((file) => (
+    <Button
+      key={file.name}
+      kind={onFetched && file === waiting[0] ? 'go' : 'outline'}
+      icon={waiting.includes(file) ? Download : Check}
+      label={files.length === 1 ? t('getFile') : t('getNamed', { name: file.name })}
+      onPress={() => share.run(file)}
+    />
+  ));
+}
+
+function Files({ kind, period, onFetched }: HandOverProps): ReactElement {
   const query = useBooksQuery(['reports', 'taxFiles', kind, period], (books) => taxFiles(books, kind, period));
-  return (
-    <Loaded query={query}>
-      {(files) => (
-        <ButtonRow>
-          {files.map((file) => {
-            const label = files.length === 1 ? t('getFile') : t('getNamed', { name: file.name });
-            return <FileButton key={file.name} file={file} label={label} onShared={onShared} />;
-          })}
-        </ButtonRow>
-      )}
-    </Loaded>
-  );
+  return <Loaded query={query}>{(files) => <FileButtons files={files} onFetched={onFetched} />}</Loaded>;
 }
 
 /** A filing's files and how to upload them, after asking for any detail that they need. */

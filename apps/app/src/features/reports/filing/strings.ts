@@ -53,6 +53,7 @@ export const useStrings = defineStrings('filing', {
   home: { sv: 'Klart', en: 'Done' },
   handedIn: { sv: 'Jag har lämnat in', en: 'I have handed it in' },
   handedInOn: { sv: 'Inlämnad {{date}}', en: 'Handed in on {{date}}' },
+  offTheList: { sv: 'Klart. Vi påminner dig inte om den igen.', en: 'Done. We will not remind you of it again.' },
   annualReport: { sv: 'Årsredovisning', en: 'Annual report' },
   annualReportHow: {
     sv: 'Årsredovisningen lämnas till Bolagsverket, och appen skriver den inte åt dig. Den behöver också en förvaltningsberättelse, noter och styrelsens underskrifter. Siffrorna hämtar du här, eller som SIE-fil till ett program för årsredovisning.',

@@ -4,7 +4,7 @@ import type { VatReturn } from '@bookkeeping/ledger/vat/return';
 import { fileVat, vatPeriodStatus } from '@bookkeeping/workflows/filing/file-vat';
 import { checkVatPeriod } from '@bookkeeping/workflows/filing/vat-checks';
 import type { VatPeriodStatus } from '@bookkeeping/workflows/filing/vat-periods';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useBooks } from '../../../data/books';
 import { Loaded } from '../../../data/loaded';
@@ -66,11 +66,10 @@ function Unfiled({ status }: StatusProps): ReactElement {
   const words = usePeriodWords();
   const period = datesOf(status.period);
   // What went into the file is what was filed, even if the books change before the last tap.
-  const inFile = useRef<VatReturn>(undefined);
+  const [inFile, setInFile] = useState<VatReturn>();
   const settle = useAction(() => {
-    const boxes = inFile.current ?? status.boxes;
-    inFile.current = undefined;
-    return fileVat(books, { id: books.host.randomId(), period, boxes });
+    setInFile(undefined);
+    return fileVat(books, { id: books.host.randomId(), period, boxes: inFile ?? status.boxes });
   });
   const running = status.state === 'running' && t('running', { date: words.day(period.end) });
   return (
@@ -81,7 +80,6 @@ function Unfiled({ status }: StatusProps): ReactElement {
           <VatFigure status={status} />
         </Sign>
       }
-      footer={<Button kind="go" label={t('done')} disabled={running} busy={settle.busy} onPress={settle.run} />}
     >
       <Step number={1} title={t('check')}>
         {status.state === 'changed' && <Changes status={status} />}
@@ -89,16 +87,17 @@ function Unfiled({ status }: StatusProps): ReactElement {
         <ReturnRow status={status} />
       </Step>
       <Step number={2} title={t('handOver')}>
-        <HandOver
-          kind="vat"
-          period={period}
-          onShared={() => {
-            inFile.current = status.boxes;
-          }}
-        />
+        <HandOver kind="vat" period={period} onFetched={() => setInFile(status.boxes)} />
       </Step>
       <Step number={3} title={t('settle')}>
         <Text>{t('settleWhy')}</Text>
+        <Button
+          kind={inFile ? 'go' : 'outline'}
+          label={t('done')}
+          disabled={running}
+          busy={settle.busy}
+          onPress={settle.run}
+        />
       </Step>
     </Screen>
   );

@@ -16,7 +16,7 @@ export function DeadlineRows(): ReactElement {
   const t = useStrings();
   const words = usePeriodWords();
   const navigation = useNavigate();
-  const { waiting = [], unpaid } = useVatOutlook() ?? {};
+  const { waiting = [] } = useVatOutlook() ?? {};
   const { data: deadlines = [] } = useBooksQuery(['reports', 'deadlines'], listDeadlines);
 
   const vatTitle = ({ state, period }: VatPeriodStatus): string =>
@@ -24,7 +24,7 @@ export function DeadlineRows(): ReactElement {
       period: words.name(period),
     });
   const rows = [
-    ...[...waiting.slice(0, MOST_WAITING_PERIODS), ...(unpaid ? [unpaid] : [])].map((status) => ({
+    ...waiting.slice(0, MOST_WAITING_PERIODS).map((status) => ({
       title: vatTitle(status),
       due: status.due,
       dated: status.state !== 'changed',

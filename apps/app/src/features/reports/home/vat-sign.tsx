@@ -43,7 +43,7 @@ export function VatSign(): ReactElement {
   }
   return (
     <Sign>
-      <VatFigure status={outlook.next} />
+      <VatFigure status={outlook.next} unpaid={outlook.next.state === 'filed'} />
       <NextStep status={outlook.next} />
     </Sign>
   );

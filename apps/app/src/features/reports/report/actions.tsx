@@ -13,7 +13,8 @@ import { useLanguage } from '../../../language/language';
 import { useNavigate } from '../../../navigation/routes';
 import { fontBytes } from '../../../platform/fonts';
 import { shareFile } from '../../../platform/share';
-import { Button, ButtonRow } from '../../../ui/button';
+import { Button } from '../../../ui/button';
+import { Fill, Inline } from '../../../ui/layout';
 import { useStrings } from '../strings';
 import { useLongShare } from '../use-long-share';
 import { useVatPeriods } from '../vat-section';
@@ -76,10 +77,14 @@ export function ReportFooter({ name, period }: ReportProps): ReactElement {
     return { name: `${stem}.pdf`, bytes, mime: 'application/pdf' };
   });
   if (pdf.progress) return pdf.progress;
+  const share = { icon: Share, label: t('sharePdf'), busy: pdf.busy, onPress: pdf.run };
+  if (!filing) return <Button kind="go" {...share} />;
   return (
-    <ButtonRow>
-      <Button kind={filing ? 'outline' : 'go'} icon={Share} label={t('sharePdf')} busy={pdf.busy} onPress={pdf.run} />
-      {filing && <Button kind={filing.due ? 'go' : 'outline'} label={filing.label} onPress={filing.open} />}
-    </ButtonRow>
+    <Inline gap="l" wrap>
+      <Button kind="plain" {...share} />
+      <Fill min={160}>
+        <Button kind={filing.due ? 'go' : 'outline'} label={filing.label} onPress={filing.open} />
+      </Fill>
+    </Inline>
   );
 }

@@ -8,6 +8,7 @@ import { Plate } from '../../../ui/plate';
 import { Press } from '../../../ui/press';
 import { Text, type TextVariant } from '../../../ui/text';
 import { makeStyles, size, space } from '../../../ui/theme';
+import { useStrings } from '../strings';
 import { comparedColumn, isAmount, type LineItem } from './items';
 import type { OpenBehind } from './notes';
 
@@ -68,7 +69,9 @@ function StackedCells({ cells, variant }: CellsProps): ReactElement {
   const severalFigures = cells.filter(({ column }) => isAmount(column)).length > 1;
   const rest = filled
     .filter((cell) => cell !== name && cell !== figure)
-    .map(({ column, heading, text }) => (isAmount(column) ? `${heading}\u00a0${text}` : text));
+    .map(({ column, heading, text }) =>
+      isAmount(column) || column.kind === 'code' ? `${heading}\u00a0${text}` : text,
+    );
   return (
     <>
       {code && <Code text={code.text} />}
@@ -113,6 +116,7 @@ function Opens({ onPress, label, style, children }: OpensProps): ReactElement {
 }
 
 export function LineRow({ item, onOpen }: { readonly item: LineItem; readonly onOpen: OpenBehind }): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   const language = useLanguage();
   const { line, columns, part } = item;
@@ -129,29 +133,33 @@ export function LineRow({ item, onOpen }: { readonly item: LineItem; readonly on
   const small = part || columns.length > 5;
   const variant = line.emphasis ? (small ? 'smallStrong' : 'strong') : small ? 'small' : 'body';
   const opener = (behind?: Behind): (() => void) | undefined => behind && (() => onOpen(behind, title));
+  const shaded = line.emphasis === 'heading' || line.emphasis === 'total';
   const Cells = table ? TableCells : StackedCells;
   return (
-    <View style={[styles.row, table && styles.across, line.emphasis && styles[line.emphasis]]}>
-      <Opens onPress={opener(line.behind)} style={[styles.cells, table && styles.wide, part && styles.part]}>
-        <Cells cells={cells} variant={variant} />
-      </Opens>
-      {compared && (
-        <Opens
-          onPress={opener(line.behind && { ...line.behind, period: compared.column.period })}
-          label={`${title}, ${compared.heading}: ${compared.text}`}
-          style={table ? styles.beside : styles.below}
-        >
-          <Text variant={table ? variant : 'small'} tone="muted" align="right" tabular>
-            {table ? compared.text : `${compared.heading}:  ${compared.text}`}
-          </Text>
+    <View style={line.emphasis === 'total' ? styles.total : styles.row}>
+      <View style={[styles.outdented, table && styles.across, shaded && styles.shaded]}>
+        <Opens onPress={opener(line.behind)} style={[styles.cells, table && styles.wide, part && styles.part]}>
+          <Cells cells={cells} variant={variant} />
         </Opens>
-      )}
+        {compared && (
+          <Opens
+            onPress={opener(line.behind && { ...line.behind, period: compared.column.period })}
+            label={`${title}, ${compared.heading}: ${compared.text}`}
+            style={table ? styles.beside : styles.below}
+          >
+            <Text variant={table ? variant : 'small'} tone="muted" align="right" tabular>
+              {table ? compared.text : t('lastYear', { amount: compared.text })}
+            </Text>
+          </Opens>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { marginHorizontal: -space.s, borderBottomWidth: 1, borderColor: colors.hairline },
+  row: { borderBottomWidth: 1, borderColor: colors.hairline },
+  outdented: { marginHorizontal: -space.s, borderRadius: size.radius },
   across: { flexDirection: 'row' },
   cells: {
     flexDirection: 'row',
@@ -170,7 +178,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.s,
   },
-  heading: { backgroundColor: colors.panel },
-  sum: {},
-  total: { marginTop: space.m, borderBottomWidth: 0, borderRadius: size.radius, backgroundColor: colors.panel },
+  shaded: { backgroundColor: colors.panel },
+  total: { marginTop: space.m },
 }));
