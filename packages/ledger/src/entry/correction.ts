@@ -1,6 +1,7 @@
 import type { IsoDate } from '../dates.ts';
 import { type FiscalYear, yearName, yearOf } from '../fiscal-year.ts';
 import { negate } from '../money.ts';
+import type { Form } from '../proposal/form.ts';
 import type { Posting, Verification } from './posting.ts';
 import { oppositeRow } from './row.ts';
 
@@ -26,4 +27,12 @@ export function reversalOf(original: Verification, id: string, date: IsoDate): P
       ...(total !== undefined && { total: negate(total) }),
     },
   };
+}
+
+/** Where the right version starts: the form that the original was approved from, or else its rows. */
+export function formToCorrect(original: Verification, approved: Form | undefined, date: IsoDate): Form {
+  const { text, counterparty, rows } = original;
+  if (!approved) return { kind: 'free', date, text, counterparty, rows };
+  if (date === original.date) return approved;
+  return approved.kind === 'event' ? { ...approved, bookOn: date } : { ...approved, date };
 }

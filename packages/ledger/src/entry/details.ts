@@ -12,9 +12,26 @@ export interface ForeignAmount {
   readonly manual: boolean;
 }
 
+/** What a verification does to an invoice. Amounts have the invoice's own sign. */
+export interface InvoiceStep {
+  readonly invoice: string;
+  /** Steps are numbered from 0 for each invoice, so two devices cannot both take the next one. */
+  readonly step: number;
+  /** Paid, in the invoice's currency. */
+  readonly paid: Ore;
+  /** The change in the invoice's amount on 1510 or 2440. */
+  readonly carried: Ore;
+  /** The step puts the invoice on 1510 or 2440. */
+  readonly books?: boolean;
+  /** Nothing is left to pay after it. */
+  readonly last?: boolean;
+}
+
 /** Facts about the business event that its rows cannot tell. */
 export interface PostingDetails {
   readonly foreign?: ForeignAmount;
   /** The event's own total in SEK, where that is not the sum of its debits, as under reverse charge. */
   readonly total?: Ore;
+  readonly invoiceNumber?: string;
+  readonly invoiceSteps?: readonly InvoiceStep[];
 }
