@@ -78,7 +78,11 @@ function printSummary({ file, figures }: SieSource, plan: ImportPlan, dryRun: bo
   );
   if (plan.isNewCompany) console.log(`New books: --form ${form} --method ${method} --vat-period ${vatPeriod}`);
   printFindings(plan.findings.map(explained));
-  if (firstStop(plan.findings)) return console.log('The file would be refused.');
+  if (firstStop(plan.findings)) console.log('The file would be refused.');
+  else printOutcome(plan, dryRun);
+}
+
+function printOutcome(plan: ImportPlan, dryRun: boolean): void {
   for (const { year, fresh, corrections, opening } of plan.imports) {
     const added = `${fresh.length + corrections.length} verifications${opening ? ' and the opening balances' : ''}`;
     console.log(`${dryRun ? 'Would add' : 'Added'} ${added} to ${periodKey(year)}.`);

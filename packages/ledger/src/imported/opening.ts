@@ -49,3 +49,12 @@ export function explainDifference(balances: Balances, form: CompanyForm): Differ
 export function withDifferenceOn(balances: Balances, account: number): Balances {
   return addToBalances(balances, [{ account, amount: negate(openingDifference(balances)) }]);
 }
+
+export function isAssetAccount(account: number): boolean {
+  return account < 2000;
+}
+
+/** The accounts that most small firms have a balance on. */
+export function usualOpeningAccounts(form: CompanyForm): number[] {
+  return [1510, 1930, 2440, 2650, ...(form === 'sole' ? [2010] : [2081, 2091])];
+}

@@ -170,3 +170,7 @@ export async function planImport(
     vatAdjustments,
   };
 }
+
+export function changesNothing({ isNewCompany, imports, years, accounts }: ImportPlan): boolean {
+  return !isNewCompany && imports.length + years.added.length + accounts.changes.size === 0;
+}

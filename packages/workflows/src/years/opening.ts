@@ -1,8 +1,7 @@
-import { type Books, type Scope, today, type Writing } from '@bookkeeping/books/books';
+import type { Books, Scope, Writing } from '@bookkeeping/books/books';
 import { post } from '@bookkeeping/books/post';
 import { carriedBalances, type Opening, openingOf } from '@bookkeeping/books/queries/balances';
 import { companyOf } from '@bookkeeping/books/queries/settings';
-import { listYears } from '@bookkeeping/books/queries/years';
 import { addToBalances, type Balances, balanceList } from '@bookkeeping/ledger/balances';
 import { isBalanceAccount } from '@bookkeeping/ledger/chart/account';
 import type { Period } from '@bookkeeping/ledger/dates';
@@ -43,15 +42,6 @@ export async function openingStatus(scope: Scope, year: Period): Promise<Opening
     difference: explainDifference(opening.balances, (await companyOf(scope)).form),
     drift: carried && balanceChanges(opening.balances, carried),
   };
-}
-
-/** The first year that has begun, is open, and starts from nothing that the books know. */
-export async function yearWithoutOpening(scope: Scope): Promise<Period | undefined> {
-  for (const { start, end, closed } of await listYears(scope)) {
-    if (!closed && start <= today(scope) && (await openingOf(scope, { start, end })).origin === 'none')
-      return { start, end };
-  }
-  return undefined;
 }
 
 /** Why typed balances cannot be saved, or nothing. */
