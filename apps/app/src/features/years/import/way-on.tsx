@@ -95,7 +95,7 @@ export function WayOn({ code, onNewCompany, ...answering }: WayOnProps): ReactNo
       );
     case 'openingConflict':
       return (
-        <Choice
+        <Choice<'file' | 'books'>
           label={t('whoseOpening')}
           options={(['file', 'books'] as const).map((value) => ({ value, label: t(value) }))}
           value={plan.imports.some(({ opening }) => opening) ? 'file' : 'books'}
