@@ -72,7 +72,7 @@ function drawSide(
         rule.label,
         years.map((year) => year.get(rule) ?? {}),
         drawing,
-      ),
+      ).map((line) => (rule === RESULT_IN_EQUITY ? { ...line, parts: undefined } : line)),
     ),
   }));
   const sections = drawn

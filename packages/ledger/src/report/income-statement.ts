@@ -2,10 +2,18 @@ import type { Balances } from '../balances.ts';
 import type { Chart } from '../chart/chart.ts';
 import type { Period } from '../dates.ts';
 import type { Ore } from '../money.ts';
-import { INCOME_LAYOUT, YEAR_RESULT } from './income-layout.ts';
+import { INCOME_LAYOUT } from './income-layout.ts';
 import type { Report, ReportSection } from './report.ts';
 import { resultOf } from './result.ts';
-import { groupBalances, lineFinder, linesByLabel, type StatementLine, statementLine, sumLine } from './statement.ts';
+import {
+  groupBalances,
+  lineFinder,
+  linesByLabel,
+  type StatementLine,
+  statementLine,
+  sumLine,
+  YEAR_RESULT,
+} from './statement.ts';
 import { periodName, TITLES } from './titles.ts';
 
 /** What the income and cost accounts moved in a period. */

@@ -1,9 +1,10 @@
 import { type Balances, balanceList } from '../balances.ts';
+import { isBalanceAccount } from '../chart/account.ts';
 import type { Chart } from '../chart/chart.ts';
 import type { Period } from '../dates.ts';
 import { negate, type Ore, sum, toDecimal } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
-import type { ReportLine } from './report.ts';
+import type { ReportLine, Wording } from './report.ts';
 
 /** A statement's line. It takes every account from each of its starts up to the next start of any line. */
 export interface LineRule {
@@ -60,9 +61,27 @@ export function pick(balances: Balances, wanted: (account: number) => boolean): 
 }
 
 /** The everyday word first and the number second. */
-export function accountLabel(chart: Chart, account: number): string {
+function accountLabel(chart: Chart, account: number): string {
   const { name } = chart.account(account);
   return name.endsWith(String(account)) && name.startsWith('Konto') ? name : `${name} (${account})`;
+}
+
+export function onAccounts(balances: Balances, accounts: readonly number[]): Balances {
+  return pick(balances, (account) => accounts.includes(account));
+}
+
+export const YEAR_RESULT: Phrase = { sv: 'Årets resultat', en: 'Result for the year' };
+
+/** A line's accounts one by one. Among equity accounts, all income and costs are one part. */
+export function partsOf(accounts: readonly number[], chart: Chart): { label: Wording; accounts: number[] }[] {
+  const inEquity = accounts.some(isBalanceAccount);
+  const result = inEquity ? accounts.filter((account) => !isBalanceAccount(account)) : [];
+  return [
+    ...accounts
+      .filter((account) => !result.includes(account))
+      .map((account) => ({ label: accountLabel(chart, account), accounts: [account] })),
+    ...(result.length > 0 ? [{ label: YEAR_RESULT, accounts: result }] : []),
+  ];
 }
 
 export interface Drawing {
@@ -76,9 +95,9 @@ export function statementLine(label: Phrase, years: readonly Balances[], drawing
   const { chart, period, side } = drawing;
   const accounts = accountsOf(...years);
   if (accounts.length === 0) return [];
-  const parts = accounts.map((account) => ({
-    cells: [accountLabel(chart, account), ...years.map((year) => shownOn(side, year[account] ?? 0))],
-    behind: { period, accounts: [account] },
+  const parts = partsOf(accounts, chart).map((part) => ({
+    cells: [part.label, ...years.map((year) => shownOn(side, totalOf(onAccounts(year, part.accounts))))],
+    behind: { period, accounts: part.accounts },
   }));
   return [
     { cells: [label, ...years.map((year) => shownOn(side, totalOf(year)))], behind: { period, accounts }, parts },

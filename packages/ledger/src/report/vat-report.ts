@@ -4,7 +4,7 @@ import { formatMoney, type Ore, sum } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
 import { VAT_BOXES } from '../vat/boxes.ts';
 import { holdsVat, type VatReturn } from '../vat/return.ts';
-import { isVatAccount } from '../vat/settlement.ts';
+import { settlesVat } from '../vat/settlement.ts';
 import type { Report, ReportNote } from './report.ts';
 import { TITLES } from './titles.ts';
 import { VAT_LAYOUT } from './vat-layout.ts';
@@ -20,11 +20,11 @@ export function vatOutcome(toPay: Ore): { label: Phrase; amount: Ore } {
 export function leftOutNote({ id, label, text, rows }: Verification, belongsToPeriod: boolean): ReportNote {
   const behind = { verificationId: id };
   if (belongsToPeriod) {
-    const sv = `Ver. ${label}, ”${text}”, är en momsredovisning och räknas inte med.`;
-    const en = `Ver. ${label}, “${text}”, is a VAT settlement and is left out.`;
+    const sv = `Ver. ${label}, ”${text}”, redovisar moms. Den omföringen räknas inte med.`;
+    const en = `Ver. ${label}, “${text}”, settles VAT. That transfer is left out.`;
     return { level: 'info', text: { sv, en }, behind };
   }
-  const moved = formatMoney(Math.abs(sum(rows.filter((row) => isVatAccount(row.account)).map((row) => row.amount))));
+  const moved = formatMoney(Math.abs(sum(rows.filter(settlesVat).map((row) => row.amount))));
   const sv = `Ver. ${label}, ”${text}”, flyttar ${moved} från momskontona och räknas inte med. Den ser ut som en momsredovisning men stämmer inte med någon period. Gäller den ett köp eller en försäljning behöver den rättas.`;
   const en = `Ver. ${label}, “${text}”, moves ${moved} off the VAT accounts and is left out. It looks like a VAT settlement but matches no period. If it concerns a purchase or a sale, it needs correcting.`;
   return { level: 'doubt', text: { sv, en }, behind };

@@ -5,7 +5,7 @@ import type { Period } from '../dates.ts';
 import { type Decimal, wholeKronor } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
 import type { Report, ReportColumn, ReportLine, ReportNote } from '../report/report.ts';
-import { accountLabel, accountsOf, pick, type Side, shownOn, totalOf } from '../report/statement.ts';
+import { accountsOf, onAccounts, partsOf, type Side, shownOn, totalOf } from '../report/statement.ts';
 
 /** A field on one of Skatteverket's forms. Its label is the form's own Swedish. */
 export interface FormField {
@@ -57,10 +57,6 @@ export function kronorOn(side: Side, balances: Balances): number {
   return wholeKronor(shownOn(side, totalOf(balances)));
 }
 
-export function onAccounts(balances: Balances, accounts: readonly number[]): Balances {
-  return pick(balances, (account) => accounts.includes(account));
-}
-
 /** A percentage of whole kronor, with the öre dropped. */
 export function percentOf(kronor: number, percent: Decimal): number {
   return new Big(kronor).times(percent).div(100).round(0, Big.roundDown).toNumber() + 0;
@@ -81,6 +77,8 @@ export function yearFields(year: Period): SruForm['fields'] {
 export interface FieldSource {
   readonly balances: Balances;
   readonly side: Side;
+  /** It sums other fields, which have listed the accounts already. */
+  readonly isSum?: boolean;
 }
 
 /** On a line of adjustments the amount is positive, so its label tells which way it goes. */
@@ -97,9 +95,10 @@ export function fieldLine(
   const cells = [field.name, field.label, kronor];
   const accounts = accountsOf(source?.balances ?? {});
   if (!source || accounts.length === 0) return { cells };
-  const parts = accounts.map((account) => ({
-    cells: ['', accountLabel(chart, account), kronorOn(source.side, onAccounts(source.balances, [account]))],
-    behind: { period: year, accounts: [account] },
+  if (source.isSum) return { cells, behind: { period: year, accounts } };
+  const parts = partsOf(accounts, chart).map((part) => ({
+    cells: ['', part.label, kronorOn(source.side, onAccounts(source.balances, part.accounts))],
+    behind: { period: year, accounts: part.accounts },
   }));
   return { cells, behind: { period: year, accounts }, parts };
 }

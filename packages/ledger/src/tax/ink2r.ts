@@ -42,12 +42,14 @@ export function ink2r(chart: Chart, position: Balances): Ink2r {
   const groups = groupByCode(position, chart);
   const result = pick(position, countsInResult);
   groups.set(FREE_EQUITY, { ...groups.get(FREE_EQUITY), ...result });
-  const sources = new Map(FROM_ACCOUNTS.map(({ code, side }) => [code, { side, balances: groups.get(code) ?? {} }]));
+  const sources = new Map<number, FieldSource>(
+    FROM_ACCOUNTS.map(({ code, side }) => [code, { side, balances: groups.get(code) ?? {} }]),
+  );
   const values = Object.fromEntries([...sources].map(([code, { side, balances }]) => [code, kronorOn(side, balances)]));
   const net = netOf(INK2R_INCOME, values);
   for (const { code, side } of INK2R_RESULT) {
     values[code] = Math.max(side === 'credit' ? net : negate(net), 0);
-    sources.set(code, { side, balances: result });
+    sources.set(code, { side, balances: result, isSum: true });
   }
   return { values: withoutZeros(values), sources, homeless: groups.get(undefined) };
 }

@@ -2,13 +2,12 @@ import Big from 'big.js';
 import type { Balances } from '../balances.ts';
 import { daysBetween, type Period } from '../dates.ts';
 import type { Ore } from '../money.ts';
-import { pick } from '../report/statement.ts';
+import { onAccounts, pick } from '../report/statement.ts';
 import {
   type FieldSource,
   type FormValues,
   kronorOn,
   NON_DEDUCTIBLE,
-  onAccounts,
   percentOf,
   TAX_FREE,
   withoutZeros,

@@ -52,6 +52,6 @@ export function nePageOne(chart: Chart, position: Balances, unregistered: Balanc
   values[NE_RESULT.name] = total(NE_INCOME) - total(NE_COSTS);
   const result = pick(position, countsInResult);
   sources.set(NE_EQUITY.name, { side: 'credit', balances: { ...groups.get(NE_EQUITY.name), ...result } });
-  sources.set(NE_RESULT.name, { side: 'credit', balances: result });
+  sources.set(NE_RESULT.name, { side: 'credit', balances: result, isSum: true });
   return { values, sources, homeless: groups.get(undefined) };
 }

@@ -6,6 +6,7 @@ import { formatKronor } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
 import { openingDifferenceNotes } from '../report/position.ts';
 import type { ReportNote, ReportSection } from '../report/report.ts';
+import { onAccounts } from '../report/statement.ts';
 import { TITLES } from '../report/titles.ts';
 import {
   type FieldSource,
@@ -17,7 +18,6 @@ import {
   kronorOn,
   NON_DEDUCTIBLE,
   negativeNote,
-  onAccounts,
   type SruForm,
   signed,
   TAX_FREE,

@@ -48,10 +48,12 @@ export function baseAgainstVat(sums: BoxSums, period: Period): ReportNote[] {
   return PAIRS.flatMap((pair) => checkPair(pair, sums, period));
 }
 
-/** VAT that was booked with no box, and so is missing from the return. */
-export function vatOutsideBoxes(movements: readonly Movement[], period: Period): ReportNote[] {
-  const outside = movements.filter((row) => isVatAccount(row.account) && !row.vatBox && row.kind !== 'vatSettlement');
-  const accounts = accountsOf(addToBalances({}, outside));
+/** VAT that was booked with no box and settles nothing, and so is missing from the return. */
+export function vatOutsideBoxes(
+  unboxed: readonly Pick<Movement, 'account' | 'amount'>[],
+  period: Period,
+): ReportNote[] {
+  const accounts = accountsOf(addToBalances({}, unboxed)).filter(isVatAccount);
   if (accounts.length === 0) return [];
   const text = {
     sv: `Moms på konto ${accounts.join(', ')} är bokförd utan momsruta och kommer inte med i deklarationen.`,

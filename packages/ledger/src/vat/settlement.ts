@@ -27,6 +27,10 @@ export function isVatAccount(account: number): boolean {
   return account >= 2610 && account <= 2649 && account % 10 !== 8;
 }
 
+export function settlesVat({ account, vatBox }: Row): boolean {
+  return isVatAccount(account) && !vatBox;
+}
+
 export function bookedVat(movements: readonly Movement[]): Balances {
   const vat = movements.filter(({ vatBox }) => holdsVat(vatBox));
   return addToBalances(

@@ -129,6 +129,15 @@ describe('settlements from another program', () => {
     expect((await states(books)).slice(0, 2)).toEqual(['filed', 'open']);
   });
 
+  test('one that shares its verification with a sale still settles the period, and is named', async () => {
+    const books = await newBooks();
+    const rows = [...sale('2026-03-31').rows, ...settlement('2026-03-31', { 2611: 5000_00, 2650: -5000_00 }).rows];
+    await book(books, sale('2026-02-01'), posting('2026-03-31', {}, { rows }));
+    const { boxes, report } = await vatReturnOf(books, Q1);
+    expect([boxes['10'], (await states(books))[0]]).toEqual([5000, 'filed']);
+    expect(report.notes).toMatchObject([{ level: 'info', text: { en: expect.stringContaining('Ver. 2') } }]);
+  });
+
   test('D 2611 C 1650 lowers box 10, or is named as left out', async () => {
     const adjusted = await newBooks();
     await book(adjusted, sale('2026-02-01'), posting('2026-02-10', { 2611: 500_00, 1650: -500_00 }));
