@@ -18,6 +18,7 @@ import { groupNet, isOverdrawnTaxAccount, openingDifference, openingDifferenceNo
 import type { Report, ReportSection } from './report.ts';
 import {
   type Drawing,
+  endingWith,
   groupBalances,
   type LineRule,
   lineFinder,
@@ -111,10 +112,8 @@ export function balanceSheet(
       headline: { label: TOTAL_ASSETS, amount: totalAssets },
       columns: [{ heading: '', kind: 'text' }, ...columns],
       sections: [
-        ...assets.sections,
-        { lines: [assetTotal] },
-        ...claims.sections,
-        { lines: [...difference, claimTotal] },
+        ...endingWith(assets.sections, [assetTotal]),
+        ...endingWith(claims.sections, [...difference, claimTotal]),
       ],
       notes: openingDifferenceNotes(current.position, 'doubt'),
     },

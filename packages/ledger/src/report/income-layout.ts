@@ -1,5 +1,5 @@
 import type { Phrase } from '../phrase.ts';
-import { type LineRule, rule, YEAR_RESULT } from './statement.ts';
+import { type LineRule, rule } from './statement.ts';
 
 export interface IncomeGroup {
   readonly heading: Phrase;
@@ -8,6 +8,8 @@ export interface IncomeGroup {
   /** The result of everything down to here. */
   readonly result?: Phrase;
 }
+
+export const YEAR_RESULT: Phrase = { sv: 'Årets resultat', en: 'Result for the year' };
 
 /** By nature of cost, in the order of K2 (BFNAR 2016:10). */
 export const INCOME_LAYOUT: readonly IncomeGroup[] = [

@@ -2,17 +2,17 @@ import type { Balances } from '../balances.ts';
 import type { Chart } from '../chart/chart.ts';
 import type { Period } from '../dates.ts';
 import type { Ore } from '../money.ts';
-import { INCOME_LAYOUT } from './income-layout.ts';
+import { INCOME_LAYOUT, YEAR_RESULT } from './income-layout.ts';
 import type { Report, ReportSection } from './report.ts';
 import { resultOf } from './result.ts';
 import {
+  endingWith,
   groupBalances,
   lineFinder,
   linesByLabel,
   type StatementLine,
   statementLine,
   sumLine,
-  YEAR_RESULT,
 } from './statement.ts';
 import { periodName, TITLES } from './titles.ts';
 
@@ -36,7 +36,7 @@ export function incomeStatement(chart: Chart, current: PeriodResult, before?: Pe
   const shown = before ? [current, before] : [current];
   const years = shown.map(({ balances }) => groupBalances(balances, lineOf));
   const summing = { years: years.length, period };
-  const sections: ReportSection[] = [];
+  let sections: ReportSection[] = [];
   const above: StatementLine[] = [];
   const named: StatementLine[] = [];
 
@@ -57,7 +57,7 @@ export function incomeStatement(chart: Chart, current: PeriodResult, before?: Pe
     named.push(...lines, ...results);
     // A result that only repeats the one above it says nothing.
     if (lines.length > 0) sections.push({ heading: group.heading, lines: [...lines, ...sums, ...results] });
-    else if (last) sections.push({ lines: results });
+    else if (last) sections = endingWith(sections, results);
   }
 
   const result = resultOf(current.balances);

@@ -4,7 +4,7 @@ import type { Chart } from '../chart/chart.ts';
 import type { Period } from '../dates.ts';
 import { negate, type Ore, sum, toDecimal } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
-import type { ReportLine, Wording } from './report.ts';
+import type { ReportLine, ReportSection, Wording } from './report.ts';
 
 /** A statement's line. It takes every account from each of its starts up to the next start of any line. */
 export interface LineRule {
@@ -70,7 +70,7 @@ export function onAccounts(balances: Balances, accounts: readonly number[]): Bal
   return pick(balances, (account) => accounts.includes(account));
 }
 
-export const YEAR_RESULT: Phrase = { sv: 'Årets resultat', en: 'Result for the year' };
+const INCOME_LESS_COSTS: Phrase = { sv: 'Årets intäkter minus kostnader', en: "The year's income less its costs" };
 
 /** A line's accounts one by one. Among equity accounts, all income and costs are one part. */
 export function partsOf(accounts: readonly number[], chart: Chart): { label: Wording; accounts: number[] }[] {
@@ -80,7 +80,7 @@ export function partsOf(accounts: readonly number[], chart: Chart): { label: Wor
     ...accounts
       .filter((account) => !result.includes(account))
       .map((account) => ({ label: accountLabel(chart, account), accounts: [account] })),
-    ...(result.length > 0 ? [{ label: YEAR_RESULT, accounts: result }] : []),
+    ...(result.length > 0 ? [{ label: INCOME_LESS_COSTS, accounts: result }] : []),
   ];
 }
 
@@ -114,6 +114,12 @@ export function sumLine(
   );
   const accounts = lines.flatMap((line) => line.behind?.accounts ?? []);
   return { cells: [label, ...amounts], emphasis, behind: accounts.length > 0 ? { period, accounts } : undefined };
+}
+
+/** A total closes the last section, so that it gets no column heads of its own. */
+export function endingWith(sections: readonly ReportSection[], totals: readonly ReportLine[]): ReportSection[] {
+  const last = sections[sections.length - 1];
+  return [...sections.slice(0, -1), { ...last, lines: [...(last?.lines ?? []), ...totals] }];
 }
 
 /** This year's figures by their Swedish label, as files and JSON spell amounts. Zeros are left out. */

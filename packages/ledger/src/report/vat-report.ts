@@ -6,6 +6,7 @@ import { VAT_BOXES } from '../vat/boxes.ts';
 import { holdsVat, type VatReturn } from '../vat/return.ts';
 import { settlesVat } from '../vat/settlement.ts';
 import type { Report, ReportNote } from './report.ts';
+import { endingWith } from './statement.ts';
 import { TITLES } from './titles.ts';
 import { VAT_LAYOUT } from './vat-layout.ts';
 
@@ -52,7 +53,10 @@ export function vatReport(period: Period, boxes: VatReturn, notes: readonly Repo
       { heading: '', kind: 'text' },
       { heading: { sv: 'Kronor', en: 'Kronor' }, kind: 'kronor' },
     ],
-    sections: [...sections.filter(({ lines }) => lines.length > 0), { lines: [total] }],
+    sections: endingWith(
+      sections.filter(({ lines }) => lines.length > 0),
+      [total],
+    ),
     notes,
   };
 }

@@ -5,7 +5,7 @@ import { formatMoney, type Ore, wholeKronor } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
 import { openingDifferenceNotes } from '../report/position.ts';
 import type { ReportNote, ReportSection } from '../report/report.ts';
-import { pick, totalOf } from '../report/statement.ts';
+import { endingWith, pick, totalOf } from '../report/statement.ts';
 import { TITLES } from '../report/titles.ts';
 import { filingRound } from './due-dates.ts';
 import {
@@ -143,10 +143,9 @@ export function ink2Form(facts: Ink2Facts): Ink2Form {
       period: year,
       headline: { label: CORPORATE_TAX, amount: tax },
       columns: FORM_COLUMNS,
-      sections: [
-        ...drawSections(facts, values, sources),
-        { lines: [{ cells: ['', CORPORATE_TAX, wholeKronor(tax)], emphasis: 'total' }] },
-      ],
+      sections: endingWith(drawSections(facts, values, sources), [
+        { cells: ['', CORPORATE_TAX, wholeKronor(tax)], emphasis: 'total' },
+      ]),
       notes: [
         ...homelessNotes(r.homeless, year),
         ...openingDifferenceNotes(position, 'fault'),

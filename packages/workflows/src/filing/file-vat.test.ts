@@ -3,10 +3,12 @@ import { coverageWith, post } from '@bookkeeping/books/post';
 import { balancesAt } from '@bookkeeping/books/queries/balances';
 import { listVerifications } from '@bookkeeping/books/queries/verifications';
 import { type Period, periodKey } from '@bookkeeping/ledger/dates';
+import { blankEvent } from '@bookkeeping/ledger/proposal/form';
 import { describe, expect, test } from 'vitest';
 import { book, newBooks, posting, YEAR_2026 } from '../../../../test-support/books.ts';
 import { workedYear } from '../../../../test-support/worked-years.ts';
 import { updateCompany } from '../companies.ts';
+import { createDraft } from '../drafts/drafts.ts';
 import { vatReturnOf } from '../reports/vat-return.ts';
 import { fileVat, vatPeriodStatus } from './file-vat.ts';
 import { checkVatPeriod } from './vat-checks.ts';
@@ -195,4 +197,14 @@ test('the checks find a sale without its VAT and a buyer without a number', asyn
     { behind: { vatBoxes: expect.arrayContaining(['05', '10']) } },
     { remedy: 'buyerNumbers' },
   ]);
+});
+
+test("the checks find drafts in the period, and unpaid invoices in the year's last one", async () => {
+  const books = await newBooks({ method: 'cash' });
+  await createDraft(books, { form: blankEvent('purchase', '2026-03-31') });
+  await createDraft(books, { form: blankEvent('purchase', '2026-04-01') });
+  await createDraft(books, { form: blankEvent('sale', '2026-02-01'), status: 'kept' });
+  const found = async (period: Period) => (await checkVatPeriod(books, period)).found.map(({ text }) => text.en);
+  expect(await found(Q1)).toEqual([expect.stringMatching(/^One draft/)]);
+  expect(await found(Q4)).toEqual([expect.stringMatching(/^One invoice was unpaid/)]);
 });

@@ -1,9 +1,10 @@
 import type { Scope } from '@bookkeeping/books/books';
 import { listYears } from '@bookkeeping/books/queries/years';
-import type { Period } from '@bookkeeping/ledger/dates';
+import { contains, type Period } from '@bookkeeping/ledger/dates';
 import type { Phrase } from '@bookkeeping/ledger/phrase';
 import { missingBuyerNotes } from '@bookkeeping/ledger/report/ec-sales-report';
 import type { ReportNote } from '@bookkeeping/ledger/report/report';
+import { listDrafts } from '../drafts/drafts.ts';
 import { ecSalesIn } from '../reports/ec-sales.ts';
 import { vatReturnOf } from '../reports/vat-return.ts';
 
@@ -17,6 +18,33 @@ export interface VatCheckResult {
   readonly passed: readonly Phrase[];
   /** None of them stops the filing: the user decides. */
   readonly found: readonly ReportNote[];
+}
+
+/** A draft with no date yet may belong to any period. */
+async function draftsLeft(scope: Scope, period: Period): Promise<ReportNote[]> {
+  const drafts = await listDrafts(scope, ['reading', 'inbox', 'draft']);
+  const dates = drafts.map(({ form }) => (form.kind === 'event' && form.bookOn) || form.date);
+  const { length } = dates.filter((date) => !date || contains(period, date));
+  if (length === 0) return [];
+  const text = {
+    sv: `${length === 1 ? 'Ett utkast' : `${length} utkast`} i inkorgen kan höra till perioden. Det som inte är bokfört kommer inte med.`,
+    en: `${length === 1 ? 'One draft' : `${length} drafts`} in the inbox may belong to the period. What is not booked is left out.`,
+  };
+  return [{ level: 'doubt', text, remedy: 'drafts' }];
+}
+
+/** Under the cash method, the VAT on invoices that are unpaid at the year's end belongs to its last period. */
+async function unpaidAtYearEnd(scope: Scope, period: Period): Promise<ReportNote[]> {
+  const year = (await listYears(scope)).find(({ end }) => contains(period, end));
+  const { length } = (await listDrafts(scope, ['kept'])).filter(
+    ({ form }) => year && form.date && form.date <= year.end,
+  );
+  if (length === 0) return [];
+  const text = {
+    sv: `${length === 1 ? 'En faktura var obetald' : `${length} fakturor var obetalda`} vid årets slut, och den momsen hör till den här perioden. Bokför obetalda fakturor i bokslutet först.`,
+    en: `${length === 1 ? 'One invoice was' : `${length} invoices were`} unpaid at the year's end, and that VAT belongs to this period. Book unpaid invoices in the year end first.`,
+  };
+  return [{ level: 'doubt', text }];
 }
 
 async function startsBeforeBooks(scope: Scope, period: Period): Promise<ReportNote[]> {
@@ -36,6 +64,8 @@ const VAT_CHECKS: readonly VatCheck[] = [
     run: async (scope, period) =>
       (await vatReturnOf(scope, period)).report.notes.filter(({ level }) => level !== 'info'),
   },
+  { passed: { sv: 'Inga utkast väntar i perioden', en: 'No drafts are waiting in the period' }, run: draftsLeft },
+  { run: unpaidAtYearEnd },
   { run: async (scope, period) => missingBuyerNotes(await ecSalesIn(scope, period), 'doubt') },
   { run: startsBeforeBooks },
 ];

@@ -5,7 +5,7 @@ import { type BookedAct, listActs } from '@bookkeeping/books/queries/acts';
 import { companyOf } from '@bookkeeping/books/queries/settings';
 import { boxedMovements, settlingMovements } from '@bookkeeping/books/queries/vat';
 import { listYears } from '@bookkeeping/books/queries/years';
-import { addDays, contains, type IsoDate, type Period, periodKey } from '@bookkeeping/ledger/dates';
+import { addDays, type IsoDate, periodKey } from '@bookkeeping/ledger/dates';
 import type { Ore } from '@bookkeeping/ledger/money';
 import { vatDue } from '@bookkeeping/ledger/vat/due-dates';
 import { registrationSpans, type VatPeriod, vatPeriods } from '@bookkeeping/ledger/vat/periods';
@@ -84,10 +84,9 @@ export function needsFiling({ state }: VatPeriodStatus): boolean {
   return state === 'open' || state === 'changed';
 }
 
-/** The filed period that a date lies in: a new entry with VAT there leads to a corrected return. */
-export async function filedVatPeriodAt(scope: Scope, date: IsoDate): Promise<Period | undefined> {
-  const own = (await listVatPeriods(scope)).find(({ period }) => contains(period, date));
-  return own?.state === 'filed' || own?.state === 'changed' ? own.period : undefined;
+/** Filed here or in imported books, so that a new entry with VAT in it leads to a corrected return. */
+export function wasFiled({ state }: VatPeriodStatus): boolean {
+  return state === 'filed' || state === 'changed';
 }
 
 /** Splits an extended first year into two yearly periods, as a registration decision may. `undefined` undoes it. */

@@ -8,7 +8,7 @@ import { leftOutNote, vatReport } from '@bookkeeping/ledger/report/vat-report';
 import { boxSums, type VatReturn, vatReturn } from '@bookkeeping/ledger/vat/return';
 import { baseAgainstVat, vatOutsideBoxes } from '@bookkeeping/ledger/vat/return-checks';
 import { type SettlementDay, settlementDays, settlesVat } from '@bookkeeping/ledger/vat/settlement';
-import { listVatPeriods } from '../filing/vat-periods.ts';
+import { listVatPeriods, wasFiled } from '../filing/vat-periods.ts';
 
 export interface VatReturnReport {
   readonly report: Report;
@@ -18,7 +18,7 @@ export interface VatReturnReport {
 /** `mixed` are the days on which a settlement shares its verification with something else. */
 async function leftOutNotes(scope: Scope, days: readonly SettlementDay[], mixed: Set<IsoDate>): Promise<ReportNote[]> {
   if (days.length === 0) return [];
-  const filed = (await listVatPeriods(scope)).filter(({ state }) => state === 'filed' || state === 'changed');
+  const filed = (await listVatPeriods(scope)).filter(wasFiled);
   const placed = new Set(filed.flatMap(({ settlements }) => settlements.map(({ date }) => date)));
   const notes: ReportNote[][] = [];
   for (const { date, amounts } of days) {

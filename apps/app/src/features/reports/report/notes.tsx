@@ -1,6 +1,8 @@
 import type { Period } from '@bookkeeping/ledger/dates';
+import { yearOf } from '@bookkeeping/ledger/fiscal-year';
 import type { Behind, ReportNote } from '@bookkeeping/ledger/report/report';
 import type { ReactElement } from 'react';
+import { useYears } from '../../../data/books';
 import { usePhrase } from '../../../language/language';
 import { openTab, useNavigate } from '../../../navigation/routes';
 import { Stack } from '../../../ui/layout';
@@ -26,12 +28,13 @@ export function Notes({ notes, period }: { notes: readonly ReportNote[]; period:
   const t = useStrings();
   const say = usePhrase();
   const navigation = useNavigate();
+  const years = useYears();
   const openBehind = useOpenBehind();
   const remedies: Record<NonNullable<ReportNote['remedy']>, () => void> = {
     buyerNumbers: () => navigation.navigate('EuSales', datesOf(period)),
     taxInputs: () => navigation.navigate('TaxInputs', datesOf(period)),
     drafts: () => openTab('Inbox'),
-    openingBalances: () => openTab('More'),
+    openingBalances: () => navigation.navigate('Opening', { start: (yearOf(period.end, years) ?? period).start }),
   };
 
   function actionOf({ remedy, behind }: ReportNote): { label: string; onPress(): void } | undefined {
