@@ -44,6 +44,12 @@ export interface OpenInvoice extends Invoice {
   readonly steps: readonly BookedStep[];
 }
 
+/** A part of an invoice, in its currency and with its sign. */
+export interface Paying {
+  readonly invoice: OpenInvoice;
+  readonly amount: Ore;
+}
+
 /** An amount of the invoice as a row on 1510 or 2440, or as the money that pays it. */
 export function asDebit({ direction }: Pick<Invoice, 'direction'>, amount: Ore): Ore {
   return direction === 'sale' ? amount : negate(amount);

@@ -8,7 +8,8 @@ import type { PaymentForm } from '../proposal/form.ts';
 import { exchangeAccount, payerAccount, ROUNDING } from '../proposal/payer.ts';
 import type { Proposal, ProposalContext } from '../proposal/proposal.ts';
 import { defineRefusals, type Refusal } from '../refusal.ts';
-import { asDebit, nextStep, type OpenInvoice, rowsOfPart, withCredits } from './invoice.ts';
+import { badDebt, canBeLost } from './bad-debt.ts';
+import { asDebit, nextStep, type OpenInvoice, type Paying, rowsOfPart, withCredits } from './invoice.ts';
 import { ledgerAccount } from './year-end.ts';
 
 const refuse = defineRefusals({
@@ -21,6 +22,10 @@ const refuse = defineRefusals({
     sv: `Betalningen ska vara mer än noll och högst ${left}, som är kvar att betala.`,
     en: `The payment must be above zero and at most ${left}, which is what is left to pay.`,
   }),
+  nothingToWriteOff: () => ({
+    sv: 'Bara en bokförd kundfaktura kan bli en kundförlust.',
+    en: 'Only a booked customer invoice can become a bad debt.',
+  }),
   noPaidSek: () => ({
     sv: 'Fyll i beloppet i kronor, som det står på kontoutdraget.',
     en: 'Enter the amount in kronor, as the bank statement shows it.',
@@ -32,11 +37,6 @@ const refuse = defineRefusals({
 });
 
 const LARGEST_ROUNDING = 100;
-
-interface Paying {
-  readonly invoice: OpenInvoice;
-  readonly amount: Ore;
-}
 
 /** The open year whose end a kept invoice was unpaid at. It belongs there, with its VAT (BFL 5:2). */
 export function yearLeftUnpaid(
@@ -66,6 +66,7 @@ function faultOf(form: PaymentForm, paying: readonly Paying[]): Refusal | undefi
   if (paying.length < form.invoices.length) return refuse.invoiceGone();
   const wrong = paying.find(({ invoice, amount }) => amount === 0 || Math.abs(amount) > Math.abs(invoice.remaining));
   if (wrong) return refuse.paymentOutOfRange(formatMoney(Math.abs(wrong.invoice.remaining), wrong.invoice.currency));
+  if (form.lost) return paying.every(({ invoice }) => canBeLost(invoice)) ? undefined : refuse.nothingToWriteOff();
   const owed = sum(paying.map(({ invoice, amount }) => asDebit(invoice, amount)));
   if (paying.some(({ invoice }) => invoice.foreign)) return form.paidSek || owed === 0 ? undefined : refuse.noPaidSek();
   const off = Math.abs(form.paidSek ?? owed) - Math.abs(owed);
@@ -119,7 +120,7 @@ export function proposePayment(form: PaymentForm, { invoices, years, company, to
       : 'kept';
   const evening = { account: foreign ? exchangeAccount(off) : ROUNDING, amount: off };
   const moneyRow = { account: payerAccount(payer, first?.direction ?? 'purchase', company.form), amount: money };
-  return {
+  const payment: Proposal = {
     ...{ date: form.date, text: form.text?.trim() || textOf(paying), counterparty, payer },
     rows: fault ? [] : money > 0 ? [moneyRow, ...rows, evening] : [...rows, evening, moneyRow],
     lead: leadOf(money || owed, counterparty, paying.length),
@@ -127,8 +128,9 @@ export function proposePayment(form: PaymentForm, { invoices, years, company, to
     blockers: fault ? [fault] : [],
     warnings: [],
     asks: foreign ? ['paidSek'] : [],
-    details: { total: Math.abs(money), invoiceSteps: settled.map(({ step }) => step) },
+    details: { total: Math.abs(form.lost ? owed : money), invoiceSteps: settled.map(({ step }) => step) },
   };
+  return form.lost ? { ...payment, ...badDebt(paying, fault ? [] : rows, form.text) } : payment;
 }
 
 /** A form that pays invoices less their credit notes. A smaller amount in kronor is a part payment of the last. */

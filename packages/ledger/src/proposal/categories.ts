@@ -1,4 +1,5 @@
 import type { Chart } from '../chart/chart.ts';
+import { holdsCost } from '../year-end/assets.ts';
 import type { Category } from './category.ts';
 import { PURCHASE_CATEGORIES, SALE_CATEGORIES } from './category-table.ts';
 import type { Choice, Direction } from './form.ts';
@@ -25,7 +26,7 @@ export function searchCategories(direction: Direction, query: string): Category[
 function categoryOnAccount(direction: Direction, account: number, chart: Chart): Category {
   const known = CATEGORIES[direction].find((category) => category.account === account);
   const { name } = chart.account(account);
-  const supply = account >= 1200 && account < 1300 ? 'goods' : undefined;
+  const supply = holdsCost(account) ? 'goods' : undefined;
   return { ...(known ?? { ...defaultCategory(direction), supply }), name: { sv: name, en: name }, account };
 }
 

@@ -3,8 +3,8 @@ import { isIsoDate } from '../dates.ts';
 import type { Row } from '../entry/row.ts';
 import { creditedInvoice, type Invoice, type OpenInvoice } from '../invoice/invoice.ts';
 import { isRefusal, type Refusal } from '../refusal.ts';
+import { parseBuyerNumber } from '../vat/buyer-number.ts';
 import { chooseCategory, chooseTreatment } from './choose.ts';
-import { cleanVatNumber, countryOfVatNumber, regionOfCountry } from './countries.ts';
 import type { EventFacts } from './event-facts.ts';
 import { eventRows, type Price, priceOf } from './event-rows.ts';
 import { eventWarnings } from './event-warnings.ts';
@@ -32,13 +32,8 @@ function defaultPayer({ hints }: EventForm, credited?: OpenInvoice): Payer {
   return hints?.awaitsPayment || (credited && !hints?.paidBy && hints?.kind !== 'receipt') ? 'unpaid' : 'firm';
 }
 
-function isEuVatNumber(text = ''): boolean {
-  const country = countryOfVatNumber(text);
-  return Boolean(country && regionOfCountry(country) === 'eu' && /^[A-Z]{2}[A-Z0-9]{2,12}$/.test(cleanVatNumber(text)));
-}
-
 function missingFacts({ form }: EventFacts, chosen: Chosen, treatment: Treatment, payer: Payer): Refusal[] {
-  if (needsBuyerVatNumber(treatment) && !isEuVatNumber(form.vatNumber)) return [refuse.noBuyerVatNumber()];
+  if (needsBuyerVatNumber(treatment) && !parseBuyerNumber(form.vatNumber ?? '')) return [refuse.noBuyerVatNumber()];
   const allPrivate = chosen.category.id === 'private' && !form.splits?.length && !form.rows;
   return allPrivate && payer === 'private' ? [refuse.privatePaidPrivately()] : [];
 }

@@ -110,6 +110,8 @@ export interface PaymentForm extends CommonForm {
   /** What the bank really took or gave. Its sign is ignored. */
   readonly paidSek?: Ore;
   readonly payer?: Payer;
+  /** No money comes: the customer is known to be unable to pay. */
+  readonly lost?: boolean;
 }
 
 export interface FreeForm extends CommonForm {

@@ -7,10 +7,10 @@ import { proposePayment } from '../invoice/payment.ts';
 import { formatMoney } from '../money.ts';
 import type { Refusal } from '../refusal.ts';
 import { proposeTemplate } from '../template/propose-template.ts';
+import { holdsCost } from '../year-end/assets.ts';
 import { proposeEvent } from './event.ts';
 import type { Form, FreeForm } from './form.ts';
 import type { Proposal, ProposalContext, Warning } from './proposal.ts';
-import { isEquipmentAccount } from './purchase.ts';
 import { refuse } from './refusals.ts';
 import { BECAUSE, inBoth } from './sentences.ts';
 
@@ -59,9 +59,8 @@ function dateWarnings({ date, rows, invoice }: Proposal, { today, filedPeriods }
   return [{ reason: 'filedPeriod', phrase }];
 }
 
-/** Accumulated depreciation and write-downs end in 8 and 9. */
 export function equipmentTags(rows: readonly Row[]): string[] | undefined {
-  return rows.some(({ account }) => isEquipmentAccount(account) && account % 10 < 8) ? [EQUIPMENT_TAG] : undefined;
+  return rows.some(({ account }) => holdsCost(account)) ? [EQUIPMENT_TAG] : undefined;
 }
 
 /** What a form would book, and what stands in the way. It is quick enough to run at every keystroke. */

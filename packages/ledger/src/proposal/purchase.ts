@@ -49,10 +49,6 @@ export function isAboveEquipmentLimit({ context, date }: EventFacts, cost: Ore):
   return Math.abs(cost) >= equipmentLimit(yearOf(date, context.years)?.end ?? date);
 }
 
-export function isEquipmentAccount(account: number): boolean {
-  return account >= 1200 && account < 1300;
-}
-
 function naturalAccount(facts: EventFacts, { category, account }: Part, cost: Ore): number {
   const { form, context } = facts;
   if (category.id === 'private') return ownerAccount(context.company.form, 'out');

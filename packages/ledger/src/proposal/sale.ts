@@ -3,9 +3,9 @@ import { type Row, rowOn } from '../entry/row.ts';
 import { negate, sum } from '../money.ts';
 import type { Refusal } from '../refusal.ts';
 import type { VatBox } from '../vat/boxes.ts';
+import { parseBuyerNumber } from '../vat/buyer-number.ts';
 import { isSwedishVatRate } from '../vat/rates.ts';
 import type { Band } from './bands.ts';
-import { cleanVatNumber } from './countries.ts';
 import type { EventFacts, Part } from './event-facts.ts';
 import { refuse } from './refusals.ts';
 import { OUTPUT_VAT, RATE_STEP } from './rows.ts';
@@ -54,7 +54,7 @@ export function saleRows(
     ];
   }
   const [standard, vatBox] = WITHOUT_VAT[treatment];
-  const euCustomerVat = needsBuyerVatNumber(treatment) && cleanVatNumber(form.vatNumber ?? '');
+  const euCustomerVat = needsBuyerVatNumber(treatment) && parseBuyerNumber(form.vatNumber ?? '');
   const own = account !== undefined && account === form.account ? account : standard;
   return [
     {

@@ -5,7 +5,7 @@ import { breakDown } from './bands.ts';
 import type { EventFacts } from './event-facts.ts';
 import type { EventForm } from './form.ts';
 import type { Chosen } from './proposal.ts';
-import { isEquipmentAccount, personsOf } from './purchase.ts';
+import { personsOf } from './purchase.ts';
 import type { Treatment } from './treatments.ts';
 
 export function inBoth(sentence: (language: Language) => string): Phrase {
@@ -109,7 +109,7 @@ export function eventWhy(facts: EventFacts, { category }: Chosen, treatment: Tre
   if (facts.form.direction === 'sale' || treatment === 'not-bookable') return WHY[treatment];
   if (category.id === 'private') return BECAUSE.private;
   if (!facts.registered && rows.some(({ vatBox }) => vatBox)) return BECAUSE.unregisteredReverse;
-  if (rows.some(({ account }) => account === category.assetAccount && isEquipmentAccount(account))) {
+  if (rows.some(({ account }) => account === category.assetAccount)) {
     return BECAUSE.equipment;
   }
   if (treatment !== 'swedish-vat') return WHY[treatment];

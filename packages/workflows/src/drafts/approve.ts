@@ -14,6 +14,7 @@ import type { Form } from '@bookkeeping/ledger/proposal/form';
 import type { Proposal, ProposalContext } from '@bookkeeping/ledger/proposal/proposal';
 import { propose } from '@bookkeeping/ledger/proposal/propose';
 import { memoryOfEvent } from '@bookkeeping/ledger/proposal/vendor-memory';
+import { DOCUMENTS } from '../documents/documents.ts';
 import { INVOICES, isInvoiceSource, stepSources, unpaidInvoices } from '../invoices/invoices.ts';
 import { firstSources, yearEndPosting } from '../invoices/year-end.ts';
 import { rememberVendor } from '../vendors/vendors.ts';
@@ -36,7 +37,7 @@ function papersOf({ id, document, sources = [], attachments = [] }: Draft, origi
   const inherited = original?.sources?.filter((source) => !isInvoiceSource(source)) ?? [];
   return joined(
     {
-      sources: [sourceOf(DRAFTS, id), ...(document ? [`documents:${document}`] : []), ...sources],
+      sources: [sourceOf(DRAFTS, id), ...(document ? [sourceOf(DOCUMENTS, document)] : []), ...sources],
       attachments: document ? [document] : [],
     },
     { sources: inherited, attachments: [...(original?.attachments ?? []), ...attachments] },
@@ -74,12 +75,18 @@ function invoiceIdOf(draft: Draft, { invoice }: Proposal, original?: Verificatio
   return issued && !invoice?.kept ? issued.invoice : draft.id;
 }
 
+/** A correction starts from this, whatever the vendor has been booked as since. */
+function asApproved(form: Form, { chosen, payer }: Proposal): Form {
+  if (form.kind !== 'event' || !chosen || chosen.origin === 'default') return form;
+  return { ...form, payer, category: chosen.category.id, account: chosen.account };
+}
+
 function lessons(draft: Draft, proposal: Proposal, original?: Verification): FieldChange[] {
   const { id, form } = draft;
   const replaced = original ? draftIdsOf(original).map((older) => change(DRAFTS, older, { status: 'replaced' })) : [];
   return [
     ...replaced,
-    change(DRAFTS, id, { form, status: proposal.invoice?.kept ? 'kept' : 'draft' }),
+    change(DRAFTS, id, { form: asApproved(form, proposal), status: proposal.invoice?.kept ? 'kept' : 'draft' }),
     ...(form.kind === 'event' ? rememberVendor(form, memoryOfEvent(form, proposal)) : []),
   ];
 }
