@@ -72,10 +72,10 @@ test('typed opening balances carry into the next year, and a year closes', async
   await button(page, 'Skapa året').click();
   await expect(button(page, 'Skapa 2028')).toBeVisible();
   await photograph(page, 'years');
-  await button(page, /1 januari 2027/).click();
+  await button(page, /2027-01-01/).click();
   await expect(text(page, /Tillgångar vid årets början: 29\s900,00/)).toBeVisible();
   await page.goBack();
-  await button(page, /1 januari 2026/).click();
+  await button(page, /2026-01-01/).click();
   await button(page, 'Stäng 2026').click();
   await button(page, 'Stäng året').click();
   await expect(text(page, /Spara bokföringen till och med den 31 december 2033/)).toBeVisible();

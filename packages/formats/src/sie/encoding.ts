@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { detect } from 'jschardet';
 
 // Every file claims code page 437, whatever its bytes are.
 const ENCODINGS = ['cp437', 'utf-8', 'utf-16', 'windows-1252'];
@@ -9,10 +9,17 @@ const SOME_SWEDISH = new TextEncoder().encode(
   ' bokforing och verifikationer med moms till skatteverket under detta rakenskapsar ',
 );
 
+/** More than the detector reads, so that it does the cutting and knows of it. */
+const SAMPLE_BYTES = 300_000;
+const LEAD_BYTES = 1000;
+
 export function decodeSie(bytes: Uint8Array): string {
-  const sample = new Uint8Array(bytes.length + SOME_SWEDISH.length);
-  sample.set(bytes);
-  sample.set(SOME_SWEDISH, bytes.length);
-  const { encoding } = chardet.detect(sample, { includeEncodings: ENCODINGS, maxBytes: sample.length });
+  const firstLetter = bytes.findIndex((byte) => byte > 127);
+  const start = Math.max(0, firstLetter - LEAD_BYTES);
+  const part = bytes.subarray(start, start + SAMPLE_BYTES);
+  const sample = new Uint8Array(part.length + SOME_SWEDISH.length);
+  sample.set(part);
+  sample.set(SOME_SWEDISH, part.length);
+  const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
   return iconv.decode(bytes, encoding ?? 'cp437');
 }

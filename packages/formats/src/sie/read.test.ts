@@ -24,6 +24,11 @@ describe('readSie', () => {
     expect((await read(sieText(PURCHASE))).verifications[0]?.text).toBe('Inköp');
   });
 
+  it('passes over NUL padding', async () => {
+    const padded = await read(sieText(PURCHASE.replace('"Inköp"', '"Inköp" 20260305\0')));
+    expect(padded.verifications[0]?.registeredOn).toBe('2026-03-05');
+  });
+
   it('books #TRANS only', async () => {
     const rows = '#TRANS 1930 {} -100\n#BTRANS 5410 {} 100\n#RTRANS 6110 {} 100\n#TRANS 6110 {} 100';
     const file = await read(sieText(`#VER A 1 20260304\n{\n${rows}\n}`));

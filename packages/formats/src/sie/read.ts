@@ -126,8 +126,12 @@ function readLastLine(reading: Reading, content: string, line: number): void {
 /** Reads SIE types 1 to 4. `pause` is awaited now and then with the share that is read, and may throw to stop. */
 export async function readSie(bytes: Uint8Array, pause?: (share: number) => Promise<void> | void): Promise<SieFile> {
   checkSieSize(bytes.length);
-  // Old programs end the file with Ctrl-Z.
-  const text = decodeSie(bytes).normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\x1a', '');
+  // Old programs end the file with Ctrl-Z, and pad with NUL.
+  const text = decodeSie(bytes)
+    .normalize('NFC')
+    .replace(/\r(?!\n)/g, '\n')
+    .replaceAll('\x1a', '')
+    .replaceAll('\0', '');
   if (!/^[ \t]*#(FLAGGA|SIETYP|FNAMN|RAR|VER)[ \t]/im.test(text.slice(0, 10_000))) throw refuse.notSie();
   const reading: Reading = { file: emptyFile(), dates: new Map() };
   let line = 0;

@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { book, newBooks, posting, YEAR_2026 } from '../../../../test-support/books.ts';
 import { codesOf, emptyLibrary, importInto, importNew, sourceOf } from '../../../../test-support/sie-books.ts';
 import { sieText, ver } from '../../../../test-support/sie-text.ts';
+import { findVendor } from '../vendors/vendors.ts';
 import { closeYear } from '../years/close.ts';
 import { followYearBefore, moveOpeningDifference, openingStatus } from '../years/opening.ts';
 import { foundFromPlan, importAsNewCompany } from './import.ts';
@@ -133,5 +134,14 @@ describe('several years', () => {
     const used = await newBooks();
     await book(used, posting('2026-09-01', { 6110: 100, 1930: -100 }));
     await expect(importInto(used, broken)).rejects.toMatchObject({ reason: 'yearOverlaps' });
+  });
+});
+
+describe('vendor memory', () => {
+  it('learns from imported purchases', async () => {
+    const { books } = await importNew(sieText(purchase('A 1 20260304 "Kontorsbolaget AB: Pärmar"')));
+    expect(await findVendor(books, { direction: 'purchase', counterparty: 'Kontorsbolaget' })).toMatchObject({
+      account: 6110,
+    });
   });
 });

@@ -15,6 +15,7 @@ import { kindAndRows } from '@bookkeeping/ledger/imported/to-posting';
 import type { Incoming } from '@bookkeeping/ledger/imported/verification';
 import { booksFor, foundCompany } from '../companies.ts';
 import { refuseIfStopped } from '../finding.ts';
+import { learnVendors } from '../vendors/vendors.ts';
 import type { ImportChoices, Pause } from './choices.ts';
 import { type ImportPlan, planImport, type YearImport } from './plan.ts';
 import type { SieSource } from './source.ts';
@@ -79,6 +80,7 @@ async function postYear(
   await post(tx, { id, year, act, postings }, (done, total) =>
     pause?.('storing', PREPARING + ((1 - PREPARING) * done) / total),
   );
+  await learnVendors(tx, postings);
 }
 
 async function store(tx: Writing, source: SieSource, plan: ImportPlan, pause?: Pause): Promise<void> {

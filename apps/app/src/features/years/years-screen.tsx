@@ -6,7 +6,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useBooks, useCompany, useCurrentYear, useYears } from '../../data/books';
+import { useBooks, useCompany, useCurrentYear, useToday, useYears } from '../../data/books';
 import { useAction } from '../../data/use-action';
 import { useBooksQuery } from '../../data/use-books-query';
 import { formatCount } from '../../language/count';
@@ -58,7 +58,7 @@ function NextYearSheet({ usual, onClose }: { readonly usual: Period; readonly on
 
 export function YearsScreen({ navigation }: ScreenProps<'Years'>): ReactElement {
   const t = useStrings();
-  const dates = useDateWords();
+  const today = useToday();
   const years = [...useYears()].reverse();
   const current = useCurrentYear();
   const next = useBooksQuery(['years', 'next'], nextYear).data;
@@ -67,7 +67,13 @@ export function YearsScreen({ navigation }: ScreenProps<'Years'>): ReactElement 
     <Screen
       title={t('years')}
       footer={
-        next && <Button kind="go" label={t('create', { year: yearName(next) })} onPress={() => setCreating(next)} />
+        next && (
+          <Button
+            kind={next.start <= today ? 'go' : 'outline'}
+            label={t('create', { year: yearName(next) })}
+            onPress={() => setCreating(next)}
+          />
+        )
       }
     >
       <View>
@@ -77,7 +83,7 @@ export function YearsScreen({ navigation }: ScreenProps<'Years'>): ReactElement 
             plate={yearName(year)}
             tone={year === current ? 'sign' : 'quiet'}
             title={t('verifications', { count: year.verifications, shown: formatCount(year.verifications) })}
-            subtitle={`${dates.long(year.start)} – ${dates.long(year.end)}`}
+            subtitle={`${year.start} – ${year.end}`}
             value={
               <Plate size="small" tone={year.closed ? 'quiet' : 'good'} icon={year.closed ? Lock : undefined}>
                 {t(year.closed ? 'closed' : 'open')}
