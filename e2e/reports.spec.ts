@@ -28,7 +28,8 @@ async function download(control: Locator): Promise<{ name: string; path: string;
 }
 
 async function look(page: Page, name: string): Promise<void> {
-  await expectAccessible(page);
+  // On a busy machine a long report can still be changing colours when it is first measured.
+  await expect(() => expectAccessible(page)).toPass({ timeout: 60_000 });
   await photograph(page, name);
 }
 

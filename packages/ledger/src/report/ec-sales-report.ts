@@ -64,7 +64,10 @@ export function ecSalesList(period: Period, sales: readonly EcSale[]): EcSalesLi
         ...columns.map((column) => ({ heading: HEADINGS[column], kind: 'kronor' as const })),
       ],
       sections: [
-        { lines: [...lines, { cells: [{ sv: 'Summa', en: 'Total' }, ...totals], emphasis: 'total', behind }] },
+        {
+          heading: { sv: 'Köpare', en: 'Buyers' },
+          lines: [...lines, { cells: [{ sv: 'Summa', en: 'Total' }, ...totals], emphasis: 'total', behind }],
+        },
       ],
       notes: [...missingBuyerNotes(sales, 'fault'), ...unlistedNotes(sales)],
     },

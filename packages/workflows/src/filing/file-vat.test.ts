@@ -168,6 +168,12 @@ describe('periods', () => {
     });
   });
 
+  test('the running period shows also before its fiscal year is made', async () => {
+    const { books } = await workedYear('ab-2025-26');
+    expect(await vatOutlook(books)).toMatchObject({ next: { period: { start: '2027-01-01' } }, waiting: [] });
+    expect((await checkVatPeriod(books, Q4)).found[0]?.text.en).toContain('outside the fiscal years');
+  });
+
   test('an extended first year is one yearly period, unless the registration split it', async () => {
     const books = await newBooks({ form: 'sole', vatPeriod: 'year' }, { start: '2025-09-15', end: '2026-12-31' });
     expect(await keys(books)).toEqual(['2025-09-15..2026-12-31', '2027-01-01..2027-12-31']);

@@ -1,6 +1,7 @@
 import type { Scope } from '@bookkeeping/books/books';
 import { listYears } from '@bookkeeping/books/queries/years';
 import { contains, type Period } from '@bookkeeping/ledger/dates';
+import { yearOf } from '@bookkeeping/ledger/fiscal-year';
 import type { Phrase } from '@bookkeeping/ledger/phrase';
 import { missingBuyerNotes } from '@bookkeeping/ledger/report/ec-sales-report';
 import type { ReportNote } from '@bookkeeping/ledger/report/report';
@@ -47,12 +48,12 @@ async function unpaidAtYearEnd(scope: Scope, period: Period): Promise<ReportNote
   return [{ level: 'doubt', text }];
 }
 
-async function startsBeforeBooks(scope: Scope, period: Period): Promise<ReportNote[]> {
-  const [first] = await listYears(scope);
-  if (!first || first.start <= period.start) return [];
+async function outsideBooks(scope: Scope, period: Period): Promise<ReportNote[]> {
+  const years = await listYears(scope);
+  if (yearOf(period.start, years) && yearOf(period.end, years)) return [];
   const text = {
-    sv: `Perioden börjar före bokföringens första dag, ${first.start}. Hade företaget moms före den dagen behöver du lägga till den hos Skatteverket.`,
-    en: `The period starts before the first day of the books, ${first.start}. If the firm had VAT before that day, add it at Skatteverket.`,
+    sv: 'Perioden går utanför räkenskapsåren i bokföringen. Hade företaget moms under den tiden är den inte med här.',
+    en: 'The period reaches outside the fiscal years in the books. Any VAT from that time is not included here.',
   };
   return [{ level: 'doubt', text }];
 }
@@ -67,7 +68,7 @@ const VAT_CHECKS: readonly VatCheck[] = [
   { passed: { sv: 'Inga utkast väntar i perioden', en: 'No drafts are waiting in the period' }, run: draftsLeft },
   { run: unpaidAtYearEnd },
   { run: async (scope, period) => missingBuyerNotes(await ecSalesIn(scope, period), 'doubt') },
-  { run: startsBeforeBooks },
+  { run: outsideBooks },
 ];
 
 export async function checkVatPeriod(scope: Scope, period: Period): Promise<VatCheckResult> {

@@ -1,7 +1,7 @@
 import { type Scope, today } from '@bookkeeping/books/books';
 import { balancesAt } from '@bookkeeping/books/queries/balances';
 import { listYears } from '@bookkeeping/books/queries/years';
-import { contains } from '@bookkeeping/ledger/dates';
+import { contains, overlaps } from '@bookkeeping/ledger/dates';
 import { VAT_TO_PAY } from '@bookkeeping/ledger/vat/settlement';
 import { listVatPeriods, needsFiling, type VatPeriodStatus } from './vat-periods.ts';
 
@@ -24,12 +24,13 @@ async function owesVat(scope: Scope): Promise<boolean> {
 export async function vatOutlook(scope: Scope): Promise<VatOutlook> {
   const day = today(scope);
   const periods = await listVatPeriods(scope);
-  const closed = (await listYears(scope)).filter((year) => year.closed);
+  const years = await listYears(scope);
   const bygone = ({ period, due, empty, state }: VatPeriodStatus): boolean =>
-    due < day && ((empty && state === 'open') || closed.some((year) => contains(year, period.end)));
+    due < day && ((empty && state === 'open') || years.some((year) => year.closed && contains(year, period.end)));
+  const inBooks = periods.filter(({ period }) => years.some((year) => overlaps(year, period)));
   const payable = periods.filter(({ state, due, boxes }) => state === 'filed' && due >= day && boxes['49'] > 0);
   const [first, ...waiting] = [
-    ...periods.filter((status) => needsFiling(status) && !bygone(status)),
+    ...inBooks.filter((status) => needsFiling(status) && !bygone(status)),
     ...(payable.length > 0 && (await owesVat(scope)) ? payable : []),
   ];
   return { next: first ?? periods.find(({ state }) => state === 'running'), waiting };

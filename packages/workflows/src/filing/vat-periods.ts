@@ -5,7 +5,8 @@ import { type BookedAct, listActs } from '@bookkeeping/books/queries/acts';
 import { companyOf } from '@bookkeeping/books/queries/settings';
 import { boxedMovements, settlingMovements } from '@bookkeeping/books/queries/vat';
 import { listYears } from '@bookkeeping/books/queries/years';
-import { addDays, type IsoDate, periodKey } from '@bookkeeping/ledger/dates';
+import { type IsoDate, periodKey } from '@bookkeeping/ledger/dates';
+import { yearAfter } from '@bookkeeping/ledger/fiscal-year';
 import type { Ore } from '@bookkeeping/ledger/money';
 import { vatDue } from '@bookkeeping/ledger/vat/due-dates';
 import { registrationSpans, type VatPeriod, vatPeriods } from '@bookkeeping/ledger/vat/periods';
@@ -46,7 +47,7 @@ function stateOf(vat: Omit<VatPeriodStatus, 'state' | 'toPay'>, day: IsoDate): V
   return vat.period.end < day ? 'open' : 'running';
 }
 
-/** Every period that needs a return, oldest first, through the one that is running. */
+/** Every period that needs a return, oldest first, through the running one or a year past the books' end. */
 export async function listVatPeriods(scope: Scope): Promise<VatPeriodStatus[]> {
   const company = await companyOf(scope);
   const years = await listYears(scope);
@@ -57,7 +58,8 @@ export async function listVatPeriods(scope: Scope): Promise<VatPeriodStatus[]> {
   if (!first || !last) return [];
 
   const lastBooked = `${monthly[monthly.length - 1]?.month ?? ''}-01`;
-  const through = [first.start, lastBooked, day > last.end ? addDays(last.end, 1) : day].sort()[2] ?? day;
+  const horizon = yearAfter(last).end;
+  const through = [first.start, lastBooked, [day, horizon].sort()[0]].sort()[2] ?? day;
   const firstPeriodEnd = (await getItem(scope, VAT_CALENDAR, ONLY))?.value.firstPeriodEnd;
   const calendar = { company, years, filed: filings.map(({ act }) => act.period), firstPeriodEnd };
   const periods = vatPeriods(calendar, through).map((period) => {

@@ -3,7 +3,8 @@ import { defineStrings } from '../../../language/strings';
 export const useStrings = defineStrings('reportsHome', {
   vat: { sv: 'Moms', en: 'VAT' },
   noVat: { sv: 'Ingen moms att redovisa', en: 'No VAT to report' },
-  noVatWhy: { sv: 'Företaget är inte momsregistrerat.', en: 'The firm is not registered for VAT.' },
+  noYear: { sv: 'Bokföringen har ingen period som pågår.', en: 'The books have no running period.' },
+  notRegistered: { sv: 'Företaget är inte momsregistrerat.', en: 'The firm is not registered for VAT.' },
   open: { sv: 'Deklarera momsen', en: 'File the VAT' },
   changed: { sv: 'Rätta deklarationen', en: 'Correct the return' },
   seeVat: { sv: 'Se vad som ingår', en: 'See what is in it' },

@@ -1,6 +1,8 @@
+import { isVatRegistered } from '@bookkeeping/ledger/company';
 import { type VatOutlook, vatOutlook } from '@bookkeeping/workflows/filing/vat-outlook';
 import { needsFiling, type VatPeriodStatus } from '@bookkeeping/workflows/filing/vat-periods';
 import type { ReactElement } from 'react';
+import { useCompany, useToday } from '../../../data/books';
 import { useBooksQuery } from '../../../data/use-books-query';
 import { useNavigate } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
@@ -32,12 +34,13 @@ function NextStep({ status }: { readonly status: VatPeriodStatus }): ReactElemen
 export function VatSign(): ReactElement {
   const t = useStrings();
   const outlook = useVatOutlook();
+  const registered = isVatRegistered(useCompany(), useToday());
   if (!outlook) return <Sign label={t('vat')} style={{ minHeight: WAITING_HEIGHT }} />;
   if (!outlook.next) {
     return (
       <Sign label={t('vat')}>
         <Text variant="title">{t('noVat')}</Text>
-        <Text tone="muted">{t('noVatWhy')}</Text>
+        <Text tone="muted">{t(registered ? 'noYear' : 'notRegistered')}</Text>
       </Sign>
     );
   }

@@ -8,11 +8,12 @@ import { type HeadingItem, type Item, isAmount } from './items';
 import { columnStyle, LineRow, useTable } from './line-row';
 import type { OpenBehind } from './notes';
 
-function Heading({ heading, columns = [], first }: HeadingItem & { readonly first: boolean }): ReactElement {
+function Heading({ heading, columns = [], first }: HeadingItem & { readonly first: boolean }): ReactElement | null {
   const language = useLanguage();
   const colors = useColors();
   const heads = columns.map((column, key) => ({ column, key, text: wordingIn(column.heading, language) }));
   const headed = useTable(columns) && (first || columns.length > 3) && heads.some(({ text }) => text !== '');
+  if (heading === undefined && !headed) return null;
   const rule = { borderBottomWidth: size.rule, borderColor: colors.ink };
   return (
     <View style={[{ paddingTop: first ? 0 : space.xl, paddingBottom: space.s, gap: space.xs }, rule]}>

@@ -28,7 +28,7 @@ import { ItemView } from './item-view';
 import { itemsOf } from './items';
 import { Notes, useOpenBehind } from './notes';
 
-/** Above this many rows, only those in view are drawn. */
+/** A report with a sign scrolls as one page up to this many rows. Otherwise only the rows in view are drawn. */
 const MOST_DRAWN_AT_ONCE = 200;
 
 function HeadlineSign({ report }: { readonly report: Report }): ReactElement | null {
@@ -86,9 +86,11 @@ function ReportView({ name, period }: { readonly name: ReportName; readonly peri
     );
   }
 
+  const long = !report.headline || items.length > MOST_DRAWN_AT_ONCE;
+  const csv = <CsvButton name={name} period={period} />;
   const hasParts = report.sections.some(({ lines }) => lines.some(({ parts }) => parts));
   const warnings = report.notes.filter(({ level }) => level !== 'info');
-  const above = (picker || hasParts || kind.form || warnings.length > 0) && (
+  const above = (long || hasParts || kind.form || warnings.length > 0) && (
     <Stack style={{ paddingBottom: space.l }}>
       {picker}
       <Notes notes={warnings} period={period} />
@@ -104,6 +106,7 @@ function ReportView({ name, period }: { readonly name: ReportName; readonly peri
         {kind.form && (
           <Chip icon={PencilLine} label={t('taxInputs')} onPress={() => navigation.navigate('TaxInputs', period)} />
         )}
+        {long && csv}
       </Inline>
     </Stack>
   );
@@ -111,10 +114,9 @@ function ReportView({ name, period }: { readonly name: ReportName; readonly peri
     <Stack gap="s" style={{ paddingTop: space.xl }}>
       <Notes notes={report.notes.filter(({ level }) => level === 'info')} period={period} />
       <ArchivingNotice period={period} />
-      <CsvButton name={name} period={period} />
+      {!long && csv}
     </Stack>
   );
-  const long = items.length > MOST_DRAWN_AT_ONCE;
   return (
     <Screen
       {...heading}
