@@ -2,12 +2,14 @@ import { isVatRegistered } from '@bookkeeping/ledger/company';
 import { type VatOutlook, vatOutlook } from '@bookkeeping/workflows/filing/vat-outlook';
 import { needsFiling, type VatPeriodStatus } from '@bookkeeping/workflows/filing/vat-periods';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCompany, useToday } from '../../../data/books';
 import { useBooksQuery } from '../../../data/use-books-query';
 import { useNavigate } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { Sign } from '../../../ui/sign';
 import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
 import { datesOf } from '../period-words';
 import { VatFigure } from '../vat-figure';
 import { useStrings } from './strings';
@@ -23,12 +25,18 @@ function NextStep({ status }: { readonly status: VatPeriodStatus }): ReactElemen
   const t = useStrings();
   const navigation = useNavigate();
   const period = datesOf(status.period);
-  if (needsFiling(status)) {
-    const label = t(status.state === 'changed' ? 'changed' : 'open');
-    return <Button label={label} onPress={() => navigation.navigate('VatFiling', period)} />;
-  }
-  if (status.empty) return null;
-  return <Button label={t('seeVat')} onPress={() => navigation.navigate('Report', { name: 'vat', ...period })} />;
+  const toFile = needsFiling(status);
+  if (!toFile && status.empty) return null;
+  return (
+    <View style={{ marginTop: space.s }}>
+      <Button
+        label={t(toFile ? (status.state === 'changed' ? 'changed' : 'open') : 'seeVat')}
+        onPress={() =>
+          toFile ? navigation.navigate('VatFiling', period) : navigation.navigate('Report', { name: 'vat', ...period })
+        }
+      />
+    </View>
+  );
 }
 
 export function VatSign(): ReactElement {

@@ -144,7 +144,7 @@ export function LineRow({ item, onOpen }: { readonly item: LineItem; readonly on
         {compared && (
           <Opens
             onPress={opener(line.behind && { ...line.behind, period: compared.column.period })}
-            label={`${title}, ${compared.heading}: ${compared.text}`}
+            label={`${title}: ${t('lastYear', { amount: compared.text })}`}
             style={table ? styles.beside : styles.below}
           >
             <Text variant={table ? variant : 'small'} tone="muted" align="right" tabular>
