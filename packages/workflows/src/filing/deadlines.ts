@@ -1,12 +1,13 @@
 import { type Books, type Scope, today } from '@bookkeeping/books/books';
 import { defineCollection } from '@bookkeeping/books/collections';
-import { change, getItem, listItems, setFields } from '@bookkeeping/books/items';
+import { change, getItem, setFields } from '@bookkeeping/books/items';
 import { companyOf } from '@bookkeeping/books/queries/settings';
 import { listYears } from '@bookkeeping/books/queries/years';
 import { daysBetween, type IsoDate, type Period, periodKey } from '@bookkeeping/ledger/dates';
 import { annualReportDue, incomeTaxDue } from '@bookkeeping/ledger/tax/due-dates';
 import { ecSalesDue } from '@bookkeeping/ledger/vat/due-dates';
 import { listEcSalesPeriods } from '../reports/ec-sales.ts';
+import { REPORT_KINDS } from '../reports/kinds.ts';
 import type { FilingKind } from './filings.ts';
 
 /** What is handed in without an entry in the books, so only the user can say that it is done. */
@@ -18,7 +19,13 @@ export interface Deadline {
   readonly due: IsoDate;
 }
 
-const HANDED_IN = defineCollection<{ readonly on: IsoDate }>('handedIn');
+export interface HandedIn {
+  readonly on: IsoDate;
+  /** The books now give other figures than those that were handed in. */
+  readonly changed: boolean;
+}
+
+const HANDED_IN = defineCollection<{ readonly on: IsoDate; readonly figures: string }>('handedIn');
 
 /** Anything older was most likely handed in from another program. */
 const OVERDUE_DAYS_SHOWN = 60;
@@ -42,13 +49,21 @@ function keyOf(kind: HandIn, period: Period): string {
   return `${kind} ${periodKey(period)}`;
 }
 
-export async function handedInOn(scope: Scope, kind: HandIn, period: Period): Promise<IsoDate | undefined> {
-  return (await getItem(scope, HANDED_IN, keyOf(kind, period)))?.value.on;
+async function figuresOf(scope: Scope, kind: HandIn, period: Period): Promise<string> {
+  const { figures } = await REPORT_KINDS[kind === 'annualReport' ? 'balance' : kind].build(scope, period);
+  return JSON.stringify(figures);
+}
+
+export async function handedIn(scope: Scope, kind: HandIn, period: Period): Promise<HandedIn | undefined> {
+  const { on, figures } = (await getItem(scope, HANDED_IN, keyOf(kind, period)))?.value ?? {};
+  return on === undefined ? undefined : { on, changed: figures !== (await figuresOf(scope, kind, period)) };
 }
 
 export function setHandedIn(books: Books, kind: HandIn, period: Period, done: boolean): Promise<void> {
-  const on = done ? today(books) : undefined;
-  return books.write((tx) => setFields(tx, [change(HANDED_IN, keyOf(kind, period), { on })]));
+  return books.write(async (tx) => {
+    const fields = done ? { on: today(tx), figures: await figuresOf(tx, kind, period) } : { on: undefined };
+    await setFields(tx, [change(HANDED_IN, keyOf(kind, period), fields)]);
+  });
 }
 
 async function allDeadlines(scope: Scope): Promise<Deadline[]> {
@@ -64,12 +79,14 @@ async function allDeadlines(scope: Scope): Promise<Deadline[]> {
   ];
 }
 
-/** Besides the VAT: what is yet to be handed in for periods that are over, the most urgent first. */
+/** Besides the VAT: what is yet to be handed in, or to be handed in again, for periods that are over, the most urgent first. */
 export async function listDeadlines(scope: Scope): Promise<Deadline[]> {
   const day = today(scope);
-  const done = new Set((await listItems(scope, HANDED_IN)).flatMap(({ key, value }) => (value.on ? key : [])));
-  return (await allDeadlines(scope))
-    .filter(({ kind, period }) => period.end < day && !done.has(keyOf(kind, period)))
-    .filter(({ due }) => daysBetween(due, day) <= OVERDUE_DAYS_SHOWN)
+  const current = (await allDeadlines(scope)).filter(
+    ({ period, due }) => period.end < day && daysBetween(due, day) <= OVERDUE_DAYS_SHOWN,
+  );
+  const marks = await Promise.all(current.map(({ kind, period }) => handedIn(scope, kind, period)));
+  return current
+    .filter((_, index) => marks[index]?.changed ?? true)
     .sort((one, other) => one.due.localeCompare(other.due));
 }

@@ -56,6 +56,11 @@ test("the EC sales file asks for a phone number and for each buyer's number", as
   ]);
   await setHandedIn(books, 'ec-sales', Q4, true);
   expect(await listDeadlines(books)).toHaveLength(2);
+  await book(
+    books,
+    posting('2026-12-05', {}, { rows: sale.rows.map((row) => ({ ...row, euCustomerVat: 'FI39817261' })) }),
+  );
+  expect(await listDeadlines(books)).toHaveLength(3);
 });
 
 describe('the SRU pair', () => {

@@ -1,5 +1,5 @@
 import type { Period } from '@bookkeeping/ledger/dates';
-import { dueOf, type HandIn, handedInOn, isHandIn, setHandedIn } from '@bookkeeping/workflows/filing/deadlines';
+import { dueOf, type HandIn, handedIn, isHandIn, setHandedIn } from '@bookkeeping/workflows/filing/deadlines';
 import { REPORT_KINDS, type ReportName } from '@bookkeeping/workflows/reports/kinds';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
@@ -68,7 +68,10 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
   const say = usePhrase();
   const words = usePeriodWords();
   const books = useBooks();
-  const { data: on } = useBooksQuery(['reports', 'handedIn', kind, period], (books) => handedInOn(books, kind, period));
+  const { data: handed } = useBooksQuery(['reports', 'handedIn', kind, period], (books) =>
+    handedIn(books, kind, period),
+  );
+  const on = handed?.changed ? null : handed && handed.on;
   const [ready, setReady] = useState(kind === 'annualReport');
   const mark = useAction((done: boolean) => setHandedIn(books, kind, period, done));
   return (
@@ -80,6 +83,7 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
         </Sign>
       }
     >
+      {handed?.changed && <Notice kind="doubt">{t('changedSince', { date: words.day(handed.on) })}</Notice>}
       {kind === 'annualReport' ? (
         <View>
           <Notice>{t('annualReportHow')}</Notice>

@@ -53,7 +53,14 @@ export const useStrings = defineStrings('filing', {
   home: { sv: 'Klart', en: 'Done' },
   handedIn: { sv: 'Jag har lämnat in', en: 'I have handed it in' },
   handedInOn: { sv: 'Inlämnad {{date}}', en: 'Handed in on {{date}}' },
-  offTheList: { sv: 'Klart. Vi påminner dig inte om den igen.', en: 'Done. We will not remind you of it again.' },
+  changedSince: {
+    sv: 'Siffrorna har ändrats sedan du lämnade in den {{date}}. Lämna in den på nytt.',
+    en: 'The figures have changed since you handed it in on {{date}}. Hand it in again.',
+  },
+  offTheList: {
+    sv: 'Klart. Ändras siffrorna senare syns det här.',
+    en: 'Done. If the figures change later, it shows here.',
+  },
   annualReport: { sv: 'Årsredovisning', en: 'Annual report' },
   annualReportHow: {
     sv: 'Årsredovisningen lämnas till Bolagsverket, och appen skriver den inte åt dig. Den behöver också en förvaltningsberättelse, noter och styrelsens underskrifter. Siffrorna hämtar du här, eller som SIE-fil till ett program för årsredovisning.',
