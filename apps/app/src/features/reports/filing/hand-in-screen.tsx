@@ -71,7 +71,7 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
   const { data: handed } = useBooksQuery(['reports', 'handedIn', kind, period], (books) =>
     handedIn(books, kind, period),
   );
-  const on = handed?.changed ? null : handed && handed.on;
+  const on = handed?.changed ? undefined : handed?.on;
   const [ready, setReady] = useState(kind === 'annualReport');
   const mark = useAction((done: boolean) => setHandedIn(books, kind, period, done));
   return (
@@ -93,7 +93,7 @@ function HandInView({ kind, period }: { readonly kind: HandIn; readonly period: 
       ) : (
         <FormSteps kind={kind} period={period} onFetched={on ? undefined : () => setReady(true)} />
       )}
-      {on === null && (
+      {handed !== undefined && !on && (
         <Button kind={ready ? 'go' : 'outline'} label={t('handedIn')} busy={mark.busy} onPress={() => mark.run(true)} />
       )}
       {on && (
