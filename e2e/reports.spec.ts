@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { updateCompany } from '@bookkeeping/workflows/companies';
 import { fileVat } from '@bookkeeping/workflows/filing/file-vat';
 import type { Locator, Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { book, newBooks, posting } from '../test-support/books.ts';
 import { workedYear } from '../test-support/worked-years.ts';
 import { button, field, openTab, text } from './support/app.ts';
@@ -154,6 +155,11 @@ test("a company's statements open their accounts, and INK2 asks for the address 
   await expect(page.getByRole('heading', { name: /^1220 / })).toBeVisible();
   await look(page, 'ledger');
   await back(page);
+
+  const archive = await download(button(page, /^Arkivera 2025\/26/));
+  expect(Object.keys(unzipSync(await readFile(archive.path)))).toContain(
+    'Rapporter/Huvudbok 2025-07-01 - 2026-06-30.pdf',
+  );
 
   await openTab(page, 'Hem');
   await button(page, /Deklarera bolaget för 2025\/26/).click();

@@ -25,6 +25,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { OptionSheet } from '../../ui/select';
 import { YearPicker } from '../../ui/year-picker';
+import { ArchiveRow } from './archive-row';
 import { ArchivingNotice } from './archiving-notice';
 import { datesOf, usePeriodWords } from './period-words';
 import { useStrings } from './strings';
@@ -127,7 +128,10 @@ function YearReports({ year }: { readonly year: Period }): ReactElement {
             {rows('filing')}
             <EcSalesRows year={year} />
           </Section>
-          <Section title={t('record')}>{rows('record')}</Section>
+          <Section title={t('record')}>
+            {rows('record')}
+            <ArchiveRow year={year} />
+          </Section>
           <ArchivingNotice period={year} />
         </>
       }

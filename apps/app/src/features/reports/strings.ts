@@ -24,6 +24,10 @@ export const useStrings = defineStrings('reports', {
     sv: 'Kvitton, rapporter och SIE-fil i en zip-fil som går att läsa utan appen',
     en: 'Receipts, reports and the SIE file in one zip file that is readable without the app',
   },
+  archiveLacks: {
+    sv: '{{count}} underlag finns inte på den här enheten och saknas i arkivet. Synka och gör om det.',
+    en: 'The archive lacks {{count}} of the documents, which are not on this device. Sync and make it again.',
+  },
   archiving: { sv: 'Samlar ihop året', en: 'Gathering the year' },
   sharePdf: { sv: 'Dela PDF', en: 'Share PDF' },
   shareCsv: { sv: 'Dela som kalkylblad (CSV)', en: 'Share as a spreadsheet (CSV)' },
