@@ -47,6 +47,10 @@ export const refuse = defineRefusals({
     en: 'This version of the app does not have the template.',
   }),
   inputMissing: (label: Phrase) => ({ sv: `Fyll i ”${label.sv}”.`, en: `Fill in “${label.en}”.` }),
+  inputNegative: (label: Phrase) => ({
+    sv: `Skriv ”${label.sv}” utan minus.`,
+    en: `Enter “${label.en}” without a minus.`,
+  }),
   inputTooLarge: (label: Phrase, most: Ore) => ({
     sv: `”${label.sv}” kan vara högst ${formatMoney(most)}.`,
     en: `“${label.en}” can be at most ${formatMoney(most)}.`,

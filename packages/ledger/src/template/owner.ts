@@ -108,6 +108,7 @@ export const OWNER_TEMPLATES: readonly Template[] = [
     },
     inputs: [
       optional('result', 'Förra årets resultat', 'Last year’s result', {
+        signed: true,
         hint: { sv: 'Skriv minus framför en förlust.', en: 'Put a minus before a loss.' },
       }),
       optional('dividend', 'Beslutad utdelning', 'Dividend decided'),

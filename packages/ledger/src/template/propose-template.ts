@@ -36,6 +36,8 @@ function rowsOf(template: Template, answers: Answers): readonly Row[] | Refusal 
     ({ id, type, optional }) => type !== 'choice' && !optional && !answers.amount(id),
   );
   if (missing) return refuse.inputMissing(missing.label);
+  const negative = template.inputs.find(({ id, signed }) => !signed && answers.amount(id) < 0);
+  if (negative) return refuse.inputNegative(negative.label);
   const rows = template.rows(answers);
   return isRefusal(rows) || rows.some(({ amount }) => amount !== 0) ? rows : refuse.noTotal();
 }

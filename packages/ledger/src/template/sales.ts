@@ -41,7 +41,7 @@ export const SALES_TEMPLATES: readonly Template[] = [
       ]),
       optional('net0', 'Sålt utan moms', 'Sold without VAT'),
       FEE,
-      optional('rounding', 'Öresavrundning', 'Öre rounding'),
+      optional('rounding', 'Öresavrundning', 'Öre rounding', { signed: true }),
       choice('to', 'Var är pengarna?', 'Where is the money?', [
         [String(BANK), 'På banken', 'In the bank'],
         [String(PAYMENT_SERVICE), 'Hos betaltjänsten', 'With the payment service'],

@@ -92,6 +92,7 @@ export const TAX_TEMPLATES: readonly Template[] = [
       optional('amount', 'Insatt från banken', 'Paid in from the bank'),
       {
         ...VAT,
+        signed: true,
         hint: {
           sv: 'Fyll i det som har dragits enligt skattekontots utdrag. Skriv minus framför moms som du fått tillbaka.',
           en: 'Enter what the tax account’s statement shows as taken. Put a minus before VAT that you got back.',

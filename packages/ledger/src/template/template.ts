@@ -18,6 +18,8 @@ export interface Input {
   readonly label: Phrase;
   readonly hint?: Phrase;
   readonly optional?: boolean;
+  /** May be below zero. */
+  readonly signed?: boolean;
   readonly options?: readonly Option[];
 }
 
