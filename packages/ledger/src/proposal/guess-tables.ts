@@ -47,7 +47,7 @@ export const ITEM_WORDS: Readonly<Record<string, string>> = {
   fuel: '*bensin*,*diesel*,blyfri*,hvo*,e85,drivmedel,*bransle*,unleaded,petrol,laddsession',
   parking: '*parkering*,parking,p avgift,parkhaus',
   taxi: '*taxi*,cab',
-  tickets: '*biljett*,tag,flyg*,flight,airline*,airways,train,fahrkarte,boarding',
+  tickets: '*biljett*,tag,*flyg*,flight,airline*,airways,train,fahrkarte,boarding',
   meal: '*restaurang*,restaurant*,ristorante,trattoria,*krog,*krogen,bistro,brasserie,pizz*,sushi,*burger*,*burgare,grill,lunch*,middag,varmratt,forratt,dessert,diner,bar,pub,gastgiv*',
   refreshments: 'cafe,kafe,caffe,konditori,bageri,*kaffe,coffee,latte,cappuccino,*bulle,*bullar,fika,livs,supermarket',
   office: 'kontors*,*papper,*penna,*pennor,toner*,*parm,*parmar,kuvert,*patron,anteckningsblock,stationery',

@@ -6,6 +6,7 @@ import type { Direction } from './form.ts';
 export type Payer = 'firm' | 'private' | 'cash' | 'service' | 'unpaid';
 
 export const BANK = 1930;
+export const PAYMENT_SERVICE = 1686;
 export const CUSTOMERS = 1510;
 export const SUPPLIERS = 2440;
 export const ROUNDING = 3740;
@@ -43,7 +44,7 @@ export function payerAccount(payer: Payer, direction: Direction, form: CompanyFo
     firm: BANK,
     private: ownerAccount(form, purchase ? 'in' : 'out'),
     cash: 1910,
-    service: 1686,
+    service: PAYMENT_SERVICE,
     unpaid: purchase ? SUPPLIERS : CUSTOMERS,
   };
   return accounts[payer];

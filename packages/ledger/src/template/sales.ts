@@ -1,13 +1,12 @@
 import { isVatRegistered } from '../company.ts';
 import { difference, type Row } from '../entry/row.ts';
 import { negate } from '../money.ts';
-import { BANK, ROUNDING } from '../proposal/payer.ts';
+import { BANK, PAYMENT_SERVICE, type Payer, payerAccount, ROUNDING } from '../proposal/payer.ts';
 import { domesticSaleRows } from '../proposal/sale.ts';
 import { SWEDISH_VAT_RATES, vatOnTop } from '../vat/rates.ts';
 import { against, amount, choice, optional, transfer } from './parts.ts';
 import type { Answers, Template } from './template.ts';
 
-const PAYMENT_SERVICE = 1686;
 const CARD_FEES = 6040;
 
 const FEE = optional('fee', 'Avgift som dras av', 'Fee deducted');
@@ -43,9 +42,9 @@ export const SALES_TEMPLATES: readonly Template[] = [
       FEE,
       optional('rounding', 'Öresavrundning', 'Öre rounding', { signed: true }),
       choice('to', 'Var är pengarna?', 'Where is the money?', [
-        [String(BANK), 'På banken', 'In the bank'],
-        [String(PAYMENT_SERVICE), 'Hos betaltjänsten', 'With the payment service'],
-        ['1910', 'I kontantkassan', 'In the cash box'],
+        ['firm', 'På banken', 'In the bank'],
+        ['service', 'Hos betaltjänsten', 'With the payment service'],
+        ['cash', 'I kontantkassan', 'In the cash box'],
       ]),
     ],
     rows(answers) {
@@ -54,7 +53,13 @@ export const SALES_TEMPLATES: readonly Template[] = [
         ...reportedSales(answers),
         { account: ROUNDING, amount: negate(answers.amount('rounding')) },
       ];
-      return [{ account: Number(answers.choice('to')), amount: negate(difference(rows)) }, ...rows];
+      return [
+        {
+          account: payerAccount(answers.choice('to') as Payer, 'sale', answers.company.form),
+          amount: negate(difference(rows)),
+        },
+        ...rows,
+      ];
     },
   },
   {
