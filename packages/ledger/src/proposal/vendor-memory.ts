@@ -1,3 +1,4 @@
+import { isBalanceAccount } from '../chart/account.ts';
 import type { IsoDate } from '../dates.ts';
 import type { Posting } from '../entry/posting.ts';
 import type { Row } from '../entry/row.ts';
@@ -6,7 +7,7 @@ import { vendorKey } from '../text.ts';
 import type { VatBox } from '../vat/boxes.ts';
 import { cleanVatNumber } from './countries.ts';
 import type { Choice, Direction, EventForm } from './form.ts';
-import type { Proposal } from './proposal.ts';
+import type { Chosen, Proposal } from './proposal.ts';
 import type { Treatment } from './treatments.ts';
 
 /** How a counterparty was last booked. */
@@ -79,10 +80,17 @@ export function memoryOfPosting(posting: Posting): VendorMemory | undefined {
   return lesson && { ...lesson, name: posting.counterparty || vendorInText(posting.text), lastUsed: posting.date };
 }
 
+/** A car, or an account in the balance sheet, is no guide to the vendor's next receipt. */
+function isHabit({ origin, category }: Chosen): boolean {
+  return (
+    origin !== 'default' && category.id !== 'car' && (category.id === 'private' || !isBalanceAccount(category.account))
+  );
+}
+
 export function memoryOfEvent(form: EventForm, proposal: Proposal): VendorMemory {
   const { chosen, treatment } = proposal;
   const edited = form.rows && form.direction === 'purchase' ? lessonOfRows(form.rows) : undefined;
-  const choice = chosen?.origin === 'default' ? {} : { category: chosen?.category.id, account: chosen?.account };
+  const choice = chosen && isHabit(chosen) ? { category: chosen.category.id, account: chosen.account } : {};
   return {
     name: proposal.counterparty,
     lastUsed: proposal.date ?? '',

@@ -18,14 +18,14 @@ function salary(account: number): Pick<Template, 'group' | 'why' | 'inputs' | 'r
       en: 'The salary and employer’s contributions are costs, and the tax and contributions go to the tax account next month.',
     },
     inputs: [
-      amount('gross', 'Lön före skatt', 'Salary before tax'),
+      amount('amount', 'Lön före skatt', 'Salary before tax'),
       WITHHELD,
       optional('fees', 'Arbetsgivaravgifter', 'Employer’s contributions', {
         hint: { sv: 'Lämna tomt för 31,42 % av lönen.', en: 'Leave empty for 31.42 % of the salary.' },
       }),
     ],
     rows(answers) {
-      const [gross, tax] = [answers.amount('gross'), answers.amount('tax')];
+      const [gross, tax] = [answers.amount('amount'), answers.amount('tax')];
       if (tax > gross) return refuse.inputTooLarge(WITHHELD.label, gross);
       const exact = share(gross, EMPLOYER_FEES, 100);
       const fees = answers.given('fees') ?? exact - (exact % 100);

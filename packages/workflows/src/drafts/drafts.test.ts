@@ -84,6 +84,12 @@ describe('vendor memory', () => {
     expect((await proposed(books, receipt)).rows[0]?.account).toBe(5460);
   });
 
+  test('does not make an asset of the next small purchase', async () => {
+    const books = await newBooks();
+    await enter(books, { ...receipt, account: 1220 });
+    expect((await proposed(books, receipt)).rows[0]?.account).toBe(6991);
+  });
+
   test('knows a vendor with only a logo by its number, name included', async () => {
     const books = await newBooks();
     const fields = { ...NO_FIELDS, orgNumber: '165599812046', date: '2026-03-04', total: 12500 };

@@ -106,7 +106,10 @@ export async function unpaidInvoices(scope: Scope, without?: Posting): Promise<U
 export function withdrawInvoice(books: Books, id: string): Promise<string> {
   return books.write(async (tx) => {
     if ((await stepsOf(tx, [id])).get(id)?.length) throw refuse.invoiceHasLaterSteps();
-    await setFields(tx, [change(INVOICES, id, { status: 'withdrawn' }), change(DRAFTS, id, { status: 'draft' })]);
+    await setFields(tx, [
+      change(INVOICES, id, { status: 'withdrawn' }),
+      change(DRAFTS, id, { status: 'draft', corrects: undefined }),
+    ]);
     return id;
   });
 }

@@ -24,7 +24,7 @@ interface RowFieldsProps {
 function RowFields({ row, number, onChange, onRemove }: RowFieldsProps): ReactElement {
   const [t, common] = [useStrings(), useCommonStrings()];
   const [chart, { form }] = [useChart(), useCompany()];
-  const side = (sign: 1 | -1, label: string, placeholder: string): ReactElement => {
+  const side = (sign: 1 | -1, label: string, name: string): ReactElement => {
     const own = row.amount * sign > 0;
     // Emptying the side that holds nothing must not take the other side's amount.
     const set = (amount?: Ore): void => {
@@ -35,7 +35,7 @@ function RowFields({ row, number, onChange, onRemove }: RowFieldsProps): ReactEl
         <AmountField
           hideLabel
           label={label}
-          placeholder={placeholder}
+          suffix={name}
           value={own ? Math.abs(row.amount) : undefined}
           onChange={set}
         />
