@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   backgroundColor: COBALT,
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: COBALT },
     // The books go only where the user sends them.
     allowBackup: false,
     permissions: ['android.permission.CAMERA'],

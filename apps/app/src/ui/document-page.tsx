@@ -43,7 +43,7 @@ export function DocumentPage({ picture, label, height, zoom, highlight }: Docume
     >
       <ScrollView ref={down} {...scrolling} contentContainerStyle={styles.grown}>
         <ScrollView ref={across} {...scrolling} horizontal contentContainerStyle={[styles.grown, styles.centred]}>
-          <View style={[styles.paper, page]}>
+          <View style={page}>
             <Picture jpeg={picture.jpeg} aria-label={label} alt={label} resizeMode="stretch" style={page} />
             {highlight && (
               <View
@@ -69,7 +69,6 @@ export function DocumentPage({ picture, label, height, zoom, highlight }: Docume
 const useStyles = makeStyles((colors) => ({
   grown: { flexGrow: 1 },
   centred: { alignItems: 'center', justifyContent: 'center', padding: MARGIN },
-  paper: { backgroundColor: colors.paper },
   highlight: {
     position: 'absolute',
     borderWidth: 2,

@@ -1,5 +1,7 @@
 export const APP_NAME = 'Bokfört';
 
+export const BRAND = { cobalt: '#0B35C7', yellow: '#FFD400', ink: '#0C1330' } as const;
+
 /** A torn-off receipt with a check mark, for the logo and the app's icon. */
 export const MARK = {
   side: 48,

@@ -1,21 +1,22 @@
 import { createContext, useContext } from 'react';
 import { type ImageStyle, Platform, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { BRAND } from './mark';
 
 const light = {
   ground: '#FFFFFF',
   panel: '#EEF1F7',
   pressed: '#DFE4EF',
-  ink: '#0C1330',
+  ink: BRAND.ink,
   muted: '#505975',
   hairline: '#D5DAE6',
   border: '#737C96',
-  sign: '#0B35C7',
+  sign: BRAND.cobalt,
   onSign: '#FFFFFF',
-  link: '#0B35C7',
+  link: BRAND.cobalt,
   onLink: '#FFFFFF',
-  go: '#FFD400',
+  go: BRAND.yellow,
   goPressed: '#E8BE00',
-  onGo: '#0C1330',
+  onGo: BRAND.ink,
   good: '#0A6B3D',
   goodGround: '#E3F5EB',
   doubt: '#7A4A00',
@@ -23,11 +24,10 @@ const light = {
   fault: '#B3161F',
   faultGround: '#FDEAEA',
   scrim: 'rgba(6, 10, 26, 0.6)',
-  paper: '#FFFFFF',
   highlight: 'rgba(255, 212, 0, 0.35)',
 };
 
-export type Colors = Readonly<typeof light>;
+export type Colors = Readonly<Record<keyof typeof light, string>>;
 
 const dark: Colors = {
   ...light,
