@@ -73,7 +73,11 @@ test('a verification shows its rows, document, rate and corrections, and offers 
   await expect(button(page, /ändra|redigera|ta bort|radera/i)).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await photograph(page, 'verification');
+  await expectAccessible(page);
+  const picture = page.getByRole('img', { name: 'Underlag, Sida 1 av 1' }).first();
+  const whole = await picture.boundingBox();
   await button(page, 'Förstora').click();
+  await expect.poll(async () => (await picture.boundingBox()).width).toBeGreaterThan(1.5 * whole.width);
   await photograph(page, 'verification-zoomed');
   await expectAccessible(page);
 
@@ -114,6 +118,15 @@ test('an imported verification keeps its earlier number', async ({ page }) => {
   await openWithBooks(page, (await workedYear('sole-2026')).books);
   await photograph(page, 'home');
   await openTab(page, 'Verifikat');
-  await expect(text(page, /tidigare A \d+/).first()).toBeVisible();
+  await expect(text(page, /tidigare A\s\d+/).first()).toBeVisible();
   await photograph(page, 'verifications-imported');
+});
+
+test('amounts have digits of equal width', async ({ page }) => {
+  const books = await newBooks();
+  for (const amount of [11111, 80808]) await book(books, posting('2026-05-04', { 6110: amount, 1930: -amount }));
+  await openWithBooks(page, books);
+  await openTab(page, 'Verifikat');
+  const [narrow, wide] = [await text(page, '111,11').boundingBox(), await text(page, '808,08').boundingBox()];
+  expect(narrow.width).toBeCloseTo(wide.width, 1);
 });

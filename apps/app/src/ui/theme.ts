@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
-import { type ImageStyle, Platform, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { Appearance, type ImageStyle, Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { BRAND } from './mark';
+import { createStore, useStore } from './store';
 
 const light = {
   ground: '#FFFFFF',
@@ -78,8 +79,12 @@ const PALETTES = {
 /** What the parts below stand on. */
 export const Surface = createContext<'ground' | 'sign'>('ground');
 
+// Not `useColorScheme`: it asks at each render, and a browser that is asked in mid-change sends no event.
+const isDark = createStore(Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => isDark.set(colorScheme === 'dark'));
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useStore(isDark);
 }
 
 export function useColors(): Colors {

@@ -32,7 +32,7 @@ export const useStrings = defineStrings('verifications', {
   reversal: { sv: 'Rättelse', en: 'Correction' },
   replacement: { sv: 'Ny version', en: 'New version' },
   preliminary: { sv: 'Preliminär', en: 'Preliminary' },
-  imported: { sv: 'tidigare {{series}} {{number}}', en: 'was {{series}} {{number}}' },
+  imported: { sv: 'tidigare {{series}}\u00a0{{number}}', en: 'was {{series}}\u00a0{{number}}' },
   one: { sv: 'Verifikation', en: 'Verification' },
   numbered: { sv: 'Verifikation {{label}}', en: 'Verification {{label}}' },
   missing: { sv: 'Verifikationen finns inte här', en: 'That verification is not here' },
