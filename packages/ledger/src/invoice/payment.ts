@@ -121,7 +121,10 @@ export function proposePayment(form: PaymentForm, { invoices, years, company, to
   const evening = { account: foreign ? exchangeAccount(off) : ROUNDING, amount: off };
   const moneyRow = { account: payerAccount(payer, first?.direction ?? 'purchase', company.form), amount: money };
   const payment: Proposal = {
-    ...{ date: form.date, text: form.text?.trim() || textOf(paying), counterparty, payer },
+    date: form.date,
+    text: form.text?.trim() || textOf(paying),
+    counterparty,
+    payer,
     rows: fault ? [] : money > 0 ? [moneyRow, ...rows, evening] : [...rows, evening, moneyRow],
     lead: leadOf(money || owed, counterparty, paying.length),
     why: WHY[state === 'booked' && foreign && off !== 0 && !fault ? 'exchange' : state],

@@ -50,8 +50,10 @@ export function restatingPosting(
     ];
   });
   const invoiceSteps = changes.map(({ invoice, carried }) => ({
-    ...{ invoice: invoice.id, step: nextStep(invoice) },
-    ...{ paid: 0, carried },
+    invoice: invoice.id,
+    step: nextStep(invoice),
+    paid: 0,
+    carried,
   }));
   const text = 'Obetalda fakturor omräknade till balansdagens kurs';
   return { id, kind: 'yearEnd', date, text, counterparty: '', rows, details: { invoiceSteps } };

@@ -94,8 +94,13 @@ export function proposeEvent(given: EventForm, context: ProposalContext): Propos
   const payer = form.payer ?? defaultPayer(form, credited);
   const text = form.text?.trim() || defaultText(form, chosen);
   const known = {
-    ...{ date: form.bookOn ?? form.date, text, counterparty: form.counterparty.trim() },
-    ...{ lead: eventLead(form, chosen, treatment), treatment, chosen, payer },
+    date: form.bookOn ?? form.date,
+    text,
+    counterparty: form.counterparty.trim(),
+    lead: eventLead(form, chosen, treatment),
+    treatment,
+    chosen,
+    payer,
   };
   const stopped = (blocker: Refusal): Proposal => ({
     ...known,

@@ -20,7 +20,10 @@ export const EQUIPMENT_TAG = 'equipment';
 function proposeFree({ date, counterparty, text = '', rows }: FreeForm): Proposal {
   const name = { sv: 'Egna rader', en: 'Your own rows' };
   return {
-    ...{ date, rows, text: text.trim(), counterparty: counterparty.trim() },
+    date,
+    rows,
+    text: text.trim(),
+    counterparty: counterparty.trim(),
     lead: inBoth((language) => `${text.trim() || name[language]}, ${formatMoney(totalDebit(rows))}`),
     why: BECAUSE.byHand,
     blockers: text.trim() === '' ? [refuse.noText()] : [],

@@ -134,7 +134,13 @@ async function approveProposal(
     draft.form.kind === 'payment' ? await preparePayment(tx, invoiceSteps ?? [], date, context, original) : [];
   const papers = joined(own, ...paid, { sources: stepSources(invoiceSteps), attachments: [] });
   const posting: Posting = {
-    ...{ id: tx.host.randomId(), kind: original?.kind ?? 'ordinary', date, text, counterparty, rows, tags },
+    id: tx.host.randomId(),
+    kind: original?.kind ?? 'ordinary',
+    date,
+    text,
+    counterparty,
+    rows,
+    tags,
     ...papers,
     corrects: original?.id,
     details: { ...proposal.details, invoiceSteps },
