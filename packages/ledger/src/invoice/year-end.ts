@@ -1,6 +1,6 @@
-import type { IsoDate } from '../dates.ts';
+import { addDays, type IsoDate } from '../dates.ts';
 import type { Posting } from '../entry/posting.ts';
-import type { Row } from '../entry/row.ts';
+import { oppositeRow, type Row } from '../entry/row.ts';
 import { convert, type Decimal, negate } from '../money.ts';
 import { CUSTOMERS, exchangeAccount, SUPPLIERS } from '../proposal/payer.ts';
 import { asDebit, type Invoice, nextStep, type OpenInvoice, rowsOfPart } from './invoice.ts';
@@ -57,4 +57,26 @@ export function restatingPosting(
   }));
   const text = 'Obetalda fakturor omräknade till balansdagens kurs';
   return { id, kind: 'yearEnd', date, text, counterparty: '', rows, details: { invoiceSteps } };
+}
+
+/**
+ * An invoice that was paid before the closing was done has had its whole difference booked in the new year.
+ * This takes the old year's part out of it again, on the day after `date`.
+ */
+export function undoingPosting(
+  invoices: readonly OpenInvoice[],
+  rates: Readonly<Record<string, Decimal | undefined>>,
+  id: string,
+  date: IsoDate,
+): Posting | undefined {
+  const paidSince = invoices.filter(({ steps }) => steps.some((step) => step.date > date));
+  const restating = restatingPosting(paidSince, rates, id, addDays(date, 1));
+  if (!restating) return undefined;
+  const invoiceSteps = restating.details?.invoiceSteps?.map((step) => ({
+    ...step,
+    step: step.step + 1,
+    carried: negate(step.carried),
+  }));
+  const text = 'Återföring av omräkning till balansdagens kurs';
+  return { ...restating, text, rows: restating.rows.map(oppositeRow), details: { invoiceSteps } };
 }

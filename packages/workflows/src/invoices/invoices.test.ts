@@ -127,6 +127,21 @@ test('a foreign invoice is restated once, and its payment books the rest of the 
   expect(await totals(books, YEAR_2027)).toEqual({ 1930: 112000, 1510: -115000, 7960: 3000 });
 });
 
+test.each(['cash', 'invoice'] as const)(
+  '%s: one that is paid before the closing gives each year the same',
+  async (method) => {
+    const books = await booksWith(method, sale(10000, {}, { ...unpaid, ...inCurrency('USD', '11') }));
+    await createYear(books, YEAR_2027);
+    await payAll(books, 112000, '2027-01-05');
+    for (const _ of [1, 2]) await books.write((tx) => restateForeignInvoices(tx, YEAR_2026, { USD: '11.5' }));
+    expect(await totals(books, YEAR_2026)).toEqual({ 1510: 115000, 3305: -110000, 3960: -5000 });
+    expect([await totals(books, YEAR_2027), await left(books)]).toEqual([
+      { 1930: 112000, 1510: -115000, 3960: 3000 },
+      [],
+    ]);
+  },
+);
+
 test('a bad debt lowers box 05 and the VAT by what was left', async () => {
   const books = await booksWith('invoice', sale(125000, { 25: 25000 }, unpaid));
   await payAll(books, 25000);

@@ -1,11 +1,13 @@
 import type { Scope, Writing } from '@bookkeeping/books/books';
+import { listItems } from '@bookkeeping/books/items';
 import { post } from '@bookkeeping/books/post';
 import type { Period } from '@bookkeeping/ledger/dates';
 import type { Posting } from '@bookkeeping/ledger/entry/posting';
-import { restatingPosting, unpaidPosting } from '@bookkeeping/ledger/invoice/year-end';
+import { afterSteps, withoutCancelled } from '@bookkeeping/ledger/invoice/invoice';
+import { restatingPosting, undoingPosting, unpaidPosting } from '@bookkeeping/ledger/invoice/year-end';
 import type { Decimal } from '@bookkeeping/ledger/money';
 import { equipmentTags } from '@bookkeeping/ledger/proposal/propose';
-import { stepSources, type UnpaidInvoice, unpaidInvoices } from './invoices.ts';
+import { INVOICES, stepSources, stepsOf, type UnpaidInvoice, unpaidInvoices } from './invoices.ts';
 
 /** SEK per unit on the year's last day, by currency. */
 export type YearEndRates = Readonly<Record<string, Decimal | undefined>>;
@@ -33,17 +35,34 @@ export async function bookUnpaidAtYearEnd(tx: Writing, year: Period): Promise<Po
   return postings;
 }
 
-/** The unpaid foreign invoices to restate. One with a step after the year has had its difference booked there. */
+/** The foreign invoices as they stood on a year's last day, also those that have been paid since. */
 export async function foreignAtYearEnd(scope: Scope, year: Period): Promise<UnpaidInvoice[]> {
-  return (await unpaidInvoices(scope)).filter(
-    ({ foreign, date, steps }) => foreign && date <= year.end && steps.every((step) => step.date <= year.end),
+  const items = (await listItems(scope, INVOICES, { status: ['approved'] })).filter(
+    ({ value: { invoice } }) => invoice?.foreign && invoice.date <= year.end,
   );
+  const allSteps = await stepsOf(
+    scope,
+    items.map(({ key }) => key),
+  );
+  const invoices = items.flatMap(({ key, value: { invoice, sources, attachments } }) => {
+    const steps = allSteps.get(key) ?? [];
+    const then = afterSteps(
+      key,
+      invoice,
+      steps.filter(({ date }) => date <= year.end),
+    );
+    return then && then.remaining !== 0 ? [{ ...then, steps, sources, attachments }] : [];
+  });
+  return withoutCancelled(invoices);
+}
+
+function withSources(posting: Posting | undefined): Posting | undefined {
+  return posting && { ...posting, sources: stepSources(posting.details?.invoiceSteps) };
 }
 
 /** What `restateForeignInvoices` would book. */
 export async function previewRestating(scope: Scope, year: Period, rates: YearEndRates): Promise<Posting | undefined> {
-  const posting = restatingPosting(await foreignAtYearEnd(scope, year), rates, scope.host.randomId(), year.end);
-  return posting && { ...posting, sources: stepSources(posting.details?.invoiceSteps) };
+  return withSources(restatingPosting(await foreignAtYearEnd(scope, year), rates, scope.host.randomId(), year.end));
 }
 
 /** Run it after `bookUnpaidAtYearEnd`. Doing it again books only the difference. */
@@ -52,7 +71,11 @@ export async function restateForeignInvoices(
   year: Period,
   rates: YearEndRates,
 ): Promise<Posting | undefined> {
-  const posting = await previewRestating(tx, year, rates);
-  if (posting) await post(tx, { id: tx.host.randomId(), postings: [posting] });
-  return posting;
+  const invoices = await foreignAtYearEnd(tx, year);
+  const restating = withSources(restatingPosting(invoices, rates, tx.host.randomId(), year.end));
+  const undoing = withSources(undoingPosting(invoices, rates, tx.host.randomId(), year.end));
+  for (const posting of [restating, undoing]) {
+    if (posting) await post(tx, { id: tx.host.randomId(), postings: [posting] });
+  }
+  return restating;
 }
