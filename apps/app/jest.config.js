@@ -1,3 +1,12 @@
+const { globSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** Jest runs CommonJS, so every package that is published as ES modules has to be transformed. */
+const ES_MODULES = globSync('{*,@*/*}/package.json', { cwd: join(__dirname, '../../node_modules') })
+  .map((path) => JSON.parse(readFileSync(join(__dirname, '../../node_modules', path), 'utf8')))
+  .filter(({ type }) => type === 'module')
+  .map(({ name }) => `${name}/`);
+
 const TRANSFORMED = [
   'react-native',
   '@react-native',
@@ -7,8 +16,7 @@ const TRANSFORMED = [
   '@expo',
   '@shopify/flash-list',
   'lucide-react-native',
-  'p-limit',
-  'yocto-queue',
+  ...ES_MODULES,
 ];
 
 function project(platform) {

@@ -11,9 +11,14 @@ const UNEXPECTED: Phrase = {
   en: 'Something went wrong. What you have already booked is safe. Try again.',
 };
 
+/** By shape, since an error from SQLite may come from another realm. */
+function isError(value: unknown): value is Error {
+  return typeof value === 'object' && value !== null && 'message' in value && typeof value.message === 'string';
+}
+
 /** A failed query's own message holds its parameters, which are the user's books. Its cause does not. */
 export function withoutPrivateData(error: unknown): Error {
-  if (!(error instanceof Error)) return new Error('A value that is no error was thrown');
+  if (!isError(error)) return new Error('A value that is no error was thrown');
   return error.message.startsWith('Failed query') ? withoutPrivateData(error.cause) : error;
 }
 
