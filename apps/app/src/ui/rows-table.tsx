@@ -1,7 +1,7 @@
 import type { Chart } from '@bookkeeping/ledger/chart/chart';
 import { difference, type Row, totalDebit } from '@bookkeeping/ledger/entry/row';
 import { formatAmount, type Ore } from '@bookkeeping/ledger/money';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Fill, useLayout } from './layout';
 import { useCommonStrings } from './strings';
@@ -21,11 +21,12 @@ export function RowsTable({ rows, chart }: RowsTableProps): ReactElement {
   const t = useCommonStrings();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const { gutter, twoColumns } = useLayout();
+  const { gutter } = useLayout();
+  const [measured, setMeasured] = useState(0);
   const debits = totalDebit(rows);
   const credits = debits - difference(rows);
   const columnWidth = Math.max(6, formatAmount(Math.max(debits, credits)).length) * DIGIT_WIDTH * fontScale;
-  const room = Math.min(width, twoColumns ? 420 : width) - 2 * gutter - 2 * (columnWidth + space.s);
+  const room = (measured || width - 2 * gutter) - 2 * (columnWidth + space.s);
   const nameWidth = room < NARROWEST_ACCOUNT * fontScale ? width : undefined;
   const figure = (amount: Ore): string => (amount > 0 ? formatAmount(amount) : '');
 
@@ -52,7 +53,7 @@ export function RowsTable({ rows, chart }: RowsTableProps): ReactElement {
   }
 
   return (
-    <View role="table">
+    <View role="table" onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
       <View role="row" style={styles.row}>
         {cells(
           <Text variant="smallStrong" tone="muted">
