@@ -11,7 +11,6 @@ import { fileVat } from '@bookkeeping/workflows/filing/file-vat';
 import { listVatPeriods } from '@bookkeeping/workflows/filing/vat-periods';
 import { unpaidInvoices } from '@bookkeeping/workflows/invoices/invoices';
 import { bookUnpaidAtYearEnd } from '@bookkeeping/workflows/invoices/year-end';
-import { bookStep } from '@bookkeeping/workflows/year-end/book-step';
 import { saveOpening } from '@bookkeeping/workflows/years/opening';
 import Papa from 'papaparse';
 import { newBooks } from './books.ts';
@@ -52,7 +51,10 @@ function formOf(event: Event, answer: Answer = { event: {} }): Form {
   };
 }
 
-/** Enters a year as its owner would, from its opening balances and its list of events, up to its last VAT return. */
+/**
+ * Enters a year as its owner would, from its opening balances and its list of events, up to its last VAT return.
+ * The first day's transfer and the closing entries are left to the guided year end.
+ */
 export async function enterYear(name: WorkedYearName): Promise<WorkedYear> {
   const { books: imported, year, expected } = await workedYear(name);
   const { form, method } = expected.company;
@@ -71,7 +73,7 @@ export async function enterYear(name: WorkedYearName): Promise<WorkedYear> {
     const all = await unpaidInvoices(books);
     const theirs = all.filter(({ counterparty }) => counterparty === event.counterparty);
     const known = theirs.some(({ total }) => total === fromDecimal(event.amount));
-    if (event.kind === 'opening') return bookStep(books, year, 'opening', true);
+    if (event.kind === 'opening') return;
     if (event.kind === 'vat-settlement') return event.date === year.end ? undefined : fileUpTo(event.date);
     // The year end books these, and a correction's own reversal comes with its right version.
     if (event.kind === 'closing' || (known && event.paid === 'obetald') || (event.kind === 'correction' && !answer))
