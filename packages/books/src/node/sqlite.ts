@@ -8,9 +8,7 @@ function bindable(value: SqlValue): SqlValue | bigint {
   return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
 }
 
-export function openNodeSqlite(path: string): SqlDriver {
-  const database = new DatabaseSync(path, { timeout: BUSY_TIMEOUT_MS });
-  database.exec('pragma journal_mode = wal');
+export function driverOver(database: DatabaseSync): SqlDriver {
   const prepared = new Map<string, StatementSync>();
   return {
     exec: async (sql) => database.exec(sql),
@@ -22,4 +20,10 @@ export function openNodeSqlite(path: string): SqlDriver {
     },
     close: async () => database.close(),
   };
+}
+
+export function openNodeSqlite(path: string): SqlDriver {
+  const database = new DatabaseSync(path, { timeout: BUSY_TIMEOUT_MS });
+  database.exec('pragma journal_mode = wal');
+  return driverOver(database);
 }
