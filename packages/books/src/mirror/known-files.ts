@@ -52,24 +52,15 @@ export async function unreadFiles(scope: Scope, listed: readonly FolderEntry[]):
     .where(own);
   const present = new Map(listed.map((file) => [file.name, file]));
   const stale: string[] = [];
-  const firstSeen: [name: string, modified: number][] = [];
   for (const { name, size, modified } of known) {
     const file = present.get(name);
-    const same =
-      file && (file.size ?? size) === size && (modified === null || (file.modified ?? modified) === modified);
-    if (!same) stale.push(name);
-    else present.delete(name);
-    // A file that this device wrote has no time until it is first listed.
-    if (same && modified === null && file.modified !== undefined) firstSeen.push([name, file.modified]);
+    // A file that this device wrote has no time yet, so it is read back once: it may have been harmed on its way.
+    if (file && (file.size ?? size) === size && (file.modified ?? modified) === modified) present.delete(name);
+    else stale.push(name);
   }
   if (stale.length > 0) {
     await setPublishedUpTo(scope, 0);
     await db.delete(folderFiles).where(and(own, sql`${folderFiles.name} in ${anyOf(stale)}`));
-  }
-  for (const part of inParts(firstSeen)) {
-    await db.run(sql`
-      with seen (name, modified) as (${selectRows(part)})
-      update folder_files set modified = seen.modified from seen where ${own} and folder_files.name = seen.name`);
   }
   return [...present.values()];
 }

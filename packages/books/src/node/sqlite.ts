@@ -24,6 +24,6 @@ export function driverOver(database: DatabaseSync): SqlDriver {
 
 export function openNodeSqlite(path: string): SqlDriver {
   const database = new DatabaseSync(path, { timeout: BUSY_TIMEOUT_MS });
-  database.exec('pragma journal_mode = wal');
+  database.exec('pragma page_size = 16384; pragma journal_mode = wal');
   return driverOver(database);
 }

@@ -10,14 +10,12 @@ import type { PlacedEntry, Placement } from './placement.ts';
 import type { OnProgress } from './progress.ts';
 import { addSums } from './sums.ts';
 
-/** Later than any stamp, so that preliminary entries come after the numbered ones. */
-const PRELIMINARY_STAMP = Number.MAX_SAFE_INTEGER;
+/** Larger than any stamp, so that preliminary entries come after the numbered ones. */
+const PRELIMINARY_OFFSET = 2 ** 52;
 
 /** The same on every device, unlike a position. */
-function listingOrder({ state, stamp, record, firstNumber }: Placement): [stamp: number, tie: number] {
-  return state === 'preliminary'
-    ? [PRELIMINARY_STAMP, firstNumber ?? 0]
-    : [stamp, Number.parseInt(record.slice(0, 7), 16)];
+function listingOrder({ state, stamp, record }: Placement): [stamp: number, tie: number] {
+  return [state === 'preliminary' ? PRELIMINARY_OFFSET + stamp : stamp, Number.parseInt(record.slice(0, 7), 16)];
 }
 
 export async function listEntries(tx: Writing, placed: readonly PlacedEntry[], onProgress?: OnProgress): Promise<void> {

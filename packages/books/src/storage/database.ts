@@ -56,6 +56,8 @@ async function migrate(driver: SqlDriver): Promise<void> {
 }
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  // Large pages make a big write several times quicker in a browser. The size holds only for a new database.
+  await driver.exec('pragma page_size = 32768');
   await driver.exec('pragma synchronous = full; pragma recursive_triggers = on; pragma cache_size = -32000');
   await migrate(driver);
   const inTurn = pLimit(1);
