@@ -22,6 +22,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
+    // Each test has a new profile, and caching the reader's models in all of them would be slow.
+    serviceWorkers: 'block',
     baseURL,
     actionTimeout: 30_000,
     locale: 'sv-SE',

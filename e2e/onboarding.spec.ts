@@ -12,6 +12,8 @@ test('acceptance check 1: a fresh install ends on Home with zero verifications',
   await expect(page.getByRole('heading', { name: 'Exempelbolaget AB' })).toBeVisible();
   await photograph(page, 'home-empty');
   await expectAccessible(page);
+  await openTab(page, 'Inkorg');
+  await expect(text(page, 'Inkorgen är tom')).toBeVisible();
 });
 
 test('onboarding says what is wrong beside each field, and takes a long first year', async ({ page }) => {

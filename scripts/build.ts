@@ -2,7 +2,12 @@ import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 
-const INPUTS = ['package-lock.json', 'scripts/*', '{apps,packages}/*/src/**', 'apps/app/{*.*,assets/**,public/*.*}'];
+const INPUTS = [
+  'package-lock.json',
+  'scripts/*',
+  '{apps,packages}/*/src/**',
+  'apps/app/{*.*,assets/**,offline/*,public/*.*}',
+];
 const STAMP = 'apps/cli/dist/built-from';
 
 function inputsHash(): string {

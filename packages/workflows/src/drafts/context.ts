@@ -1,5 +1,4 @@
 import { type Scope, today } from '@bookkeeping/books/books';
-import { listActs } from '@bookkeeping/books/queries/acts';
 import { chartOf, companyOf } from '@bookkeeping/books/queries/settings';
 import { getVerification, listVerifications } from '@bookkeeping/books/queries/verifications';
 import { listYears } from '@bookkeeping/books/queries/years';
@@ -12,6 +11,7 @@ import type { EventForm, Form } from '@bookkeeping/ledger/proposal/form';
 import { formFromDocument } from '@bookkeeping/ledger/proposal/from-document';
 import type { ProposalContext } from '@bookkeeping/ledger/proposal/proposal';
 import { memoryKeys } from '@bookkeeping/ledger/proposal/vendor-memory';
+import { listVatPeriods, wasFiled } from '../filing/vat-periods.ts';
 import { unpaidInvoices } from '../invoices/invoices.ts';
 import { findVendor } from '../vendors/vendors.ts';
 
@@ -40,7 +40,7 @@ export async function loadContext(scope: Scope, form: Form, corrects?: string): 
     chart: await chartOf(scope),
     years: await listYears(scope),
     today: today(scope),
-    filedPeriods: (await listActs(scope, ['filing'])).map(({ act }) => act.period),
+    filedPeriods: (await listVatPeriods(scope)).filter(wasFiled).map(({ period }) => period),
     vendor: form.kind === 'event' ? await findVendor(scope, form) : undefined,
     nearby: (await nearby(scope, form)).filter(
       ({ id, reverses, reversedBy }) => id !== corrects && !reverses && !reversedBy,

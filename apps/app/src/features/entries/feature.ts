@@ -7,8 +7,6 @@ import { NewEntryButton, NewEntryRow } from './ways-in';
 
 declare module '../../navigation/routes' {
   interface Screens {
-    /** Capture’s screen for a purchase or a sale. */
-    Review: { readonly draftId: string };
     NewEntry: undefined;
     /** With `start`, the draft is made only once the user has filled something in. */
     EntryDraft: { readonly draftId: string; readonly start?: Form };

@@ -1,5 +1,5 @@
 import { yearName } from '@bookkeeping/ledger/fiscal-year';
-import type { Form } from '@bookkeeping/ledger/proposal/form';
+import type { EventForm, Form } from '@bookkeeping/ledger/proposal/form';
 import type { Proposal } from '@bookkeeping/ledger/proposal/proposal';
 import { propose } from '@bookkeeping/ledger/proposal/propose';
 import { createYear } from '@bookkeeping/workflows/companies';
@@ -7,7 +7,7 @@ import { approveDraft } from '@bookkeeping/workflows/drafts/approve';
 import { contextKey, loadContext } from '@bookkeeping/workflows/drafts/context';
 import { type Draft, discardDraft, restoreDraft } from '@bookkeeping/workflows/drafts/drafts';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useBooks, useChart } from '../../../data/books';
 import { useAction } from '../../../data/use-action';
 import { useBooksQuery } from '../../../data/use-books-query';
@@ -36,6 +36,11 @@ interface DraftEditorProps {
   readonly first: Form;
   /** Absent until the user has filled something in. */
   readonly draft?: Draft;
+  readonly title?: string;
+  readonly doubts?: { readonly date?: string; readonly counterparty?: string };
+  readonly eventFields?: (form: EventForm, proposal: Proposal, onChange: (form: Form) => void) => ReactNode;
+  /** The document and its read log. */
+  readonly children?: ReactNode;
 }
 
 function Notices({ proposal: { warnings, yearToCreate, blockers } }: { readonly proposal: Proposal }): ReactElement {
@@ -84,7 +89,15 @@ function titleOf(form: Form): 'free' | 'badDebt' | 'payment' | 'entry' {
   return form.kind === 'free' ? 'free' : 'entry';
 }
 
-export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElement {
+export function DraftEditor({
+  id,
+  first,
+  draft,
+  doubts,
+  eventFields,
+  children,
+  ...props
+}: DraftEditorProps): ReactElement {
   const t = useStrings();
   const say = usePhrase();
   const books = useBooks();
@@ -100,6 +113,7 @@ export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElemen
     await ensureStored();
     const approval = await approveDraft(books, id, form);
     if (approval.kind === 'booked') navigation.replace('Verification', { id: approval.verificationId });
+    else navigation.replace('Invoice', { id: approval.invoiceId });
   });
   const restore = useAction(() => restoreDraft(books, id));
   const discard = useAction(async () => {
@@ -108,7 +122,7 @@ export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElemen
     if (navigation.canGoBack()) navigation.goBack();
     else openTab('Home');
   });
-  const title = t(draft?.corrects ? 'correction' : titleOf(form));
+  const title = draft?.corrects ? t('correction') : (props.title ?? t(titleOf(form)));
   if (!context)
     return (
       <Screen title={title}>
@@ -139,12 +153,14 @@ export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElemen
       {draft?.corrects && <Notice>{t('correctionWhy')}</Notice>}
       <Stack>
         {free && text}
+        {form.kind === 'event' && eventFields?.(form, proposal, change)}
         {form.kind === 'template' && <TemplateFields form={form} onChange={change} />}
         {form.kind === 'payment' && (
           <PaymentFields form={form} proposal={proposal} invoices={context.invoices} onChange={change} />
         )}
         <DateField
           label={t('date')}
+          doubt={doubts?.date}
           value={form.date ?? undefined}
           onChange={(date) => change({ ...form, date: date ?? null })}
         />
@@ -153,6 +169,7 @@ export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElemen
         {form.kind !== 'payment' && (
           <Field
             label={t('counterparty')}
+            doubt={doubts?.counterparty}
             value={form.counterparty}
             placeholder={proposal.counterparty}
             maxLength={100}
@@ -186,6 +203,7 @@ export function DraftEditor({ id, first, draft }: DraftEditorProps): ReactElemen
           <>
             {twoColumns && sign}
             <Preview proposal={proposal} />
+            {children}
           </>
         }
       />
