@@ -23,10 +23,10 @@ test('acceptance checks 2-6: receipts become numbered verifications, and one is 
   };
 
   await scan(RECEIPTS.first, '125,00');
-  await expect(shown()).toContainText(/100,00.*2641.*25,00.*1930.*125,00/);
+  await expect(shown()).toContainText(/6110100,00.*264125,00.*1930125,00/);
   await photograph(page, 'review');
   await button(page, 'Ändra rader').click();
-  await page.getByRole('textbox', { name: /Debet/ }).first().fill('100,01');
+  await page.getByRole('textbox', { name: /Debet/i }).first().fill('100,01');
   await expect(button(page, /^Bokför/)).toBeDisabled();
   await expect(text(page, /Det skiljer 0,01/)).toBeVisible();
   await button(page, 'Använd förslaget').click();
@@ -37,7 +37,12 @@ test('acceptance checks 2-6: receipts become numbered verifications, and one is 
 
   await scan(RECEIPTS.second, '250,00');
   await expect(shown()).toContainText('6110');
+  await button(page, /Vad köpte du/).click();
+  await page.getByRole('radio', { name: /^Förbrukningsmaterial/ }).click();
   await approve(2);
+  // The name alone suggests 6110, so only memory can give this.
+  await scan(RECEIPTS.third, '500,00');
+  await expect(shown()).toContainText('5460');
 
   await page.goto(first);
   await button(page, 'Rätta').click();
