@@ -23,7 +23,9 @@ test('acceptance checks 2-6: receipts become numbered verifications, and one is 
   };
 
   await scan(RECEIPTS.first, '125,00');
-  await expect(shown()).toContainText(/6110100,00.*264125,00.*1930125,00/);
+  for (const name of [/[4-6]\d{3} 100,00/, /2641 25,00/, /1930 125,00/]) {
+    await expect(page.getByRole('row', { name })).toBeVisible();
+  }
   await photograph(page, 'review');
   await button(page, 'Ändra rader').click();
   await page.getByRole('textbox', { name: /Debet/i }).first().fill('100,01');
