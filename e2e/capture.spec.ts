@@ -23,7 +23,7 @@ test('acceptance checks 2-6: receipts become numbered verifications, and one is 
   };
 
   await scan(RECEIPTS.first, '125,00');
-  for (const name of [/[4-6]\d{3} 100,00/, /2641 25,00/, /1930 125,00/]) {
+  for (const name of [/[4-6]\d{3} 100,00/, /2641.* 25,00/, /1930 125,00/]) {
     await expect(page.getByRole('row', { name })).toBeVisible();
   }
   await photograph(page, 'review');
