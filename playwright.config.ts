@@ -21,8 +21,6 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  // Now and then a page opens before the one it replaced has let go of the database's files.
-  retries: 2,
   use: {
     // Each test has a new profile, and caching the reader's models in all of them would be slow.
     serviceWorkers: 'block',

@@ -3,7 +3,7 @@ import { formatAmount, fromDecimal } from '@bookkeeping/ledger/money';
 import { newBooks } from '../test-support/books.ts';
 import { RECEIPTS } from '../test-support/receipts.ts';
 import { samplePath, samplesMissing } from '../test-support/samples.ts';
-import { button, chooseFiles, field, text } from './support/app.ts';
+import { button, chooseFiles, field, onboard, text } from './support/app.ts';
 import { photograph } from './support/look.ts';
 import { openWithBooks } from './support/seed.ts';
 import { expect, test } from './support/test.ts';
@@ -58,11 +58,13 @@ test.describe('with the app kept in the browser', () => {
 
   test('acceptance check 12: a receipt is scanned and approved offline', async ({ page, context }) => {
     test.setTimeout(180_000);
-    await openWithBooks(page, await newBooks());
+    // Seeding cannot be used here: the service worker would answer its requests.
+    await onboard(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
     await context.setOffline(true);
     await chooseFiles(button(page, 'Skanna'), await RECEIPTS.first());
     await expect(field(page, 'Totalt')).toHaveValue('125,00', { timeout: 60_000 });
+    await button(page, /^Skapa/).click();
     await button(page, /^Bokför/).click();
     await expect(page.getByRole('heading', { name: 'Verifikation 1' })).toBeVisible();
   });
