@@ -32,5 +32,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath() },
   },
-  webServer: { command: `npm run -s cli -- serve --port ${port}`, url: baseURL },
+  webServer: {
+    // No test may reach the real Riksbank through the relay.
+    env: { RIKSBANK_URL: `${baseURL}/api/none` },
+    command: `npm run -s cli -- serve --port ${port}`,
+    url: baseURL,
+  },
 });
