@@ -44,7 +44,7 @@ export async function readFields(pages: readonly PageText[], options: FieldOptio
   findings.add('date', dates.date);
   findings.add('dueDate', dates.dueDate);
   if (sums.total) findings.add('currency', currency);
-  const isCredit = CREDIT_WORDS.test(text);
+  const isCredit = CREDIT_WORDS.test(text) || sums.total?.figures[0]?.negative === true;
   addSums(findings, sums, { isCredit, isSure: !isCredit }, currency.value, context.usualRates);
   return findings.finish();
 }
