@@ -32,16 +32,10 @@ export function AmountField({
   ...rest
 }: AmountFieldProps): ReactElement {
   const t = useCommonStrings();
-  const parsed = useParsedText(value, onChange, NOTATION);
+  const parsed = useParsedText({ value, onChange, onBlur, error }, NOTATION, t('badAmount'));
   return (
     <Field
-      value={parsed.text}
-      onChange={parsed.type}
-      onBlur={() => {
-        parsed.leave();
-        onBlur?.();
-      }}
-      error={parsed.unreadable ? t('badAmount') : error}
+      {...parsed}
       keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
       autoComplete="off"
       maxLength={30}

@@ -19,17 +19,11 @@ const NOTATION = { parse: parseDate, format: String };
 export function DateField({ value, onChange, onBlur, error, ...rest }: DateFieldProps): ReactElement {
   const t = useCommonStrings();
   const [open, setOpen] = useState(false);
-  const parsed = useParsedText(value, onChange, NOTATION);
+  const parsed = useParsedText({ value, onChange, onBlur, error }, NOTATION, t('badDate'));
   return (
     <>
       <Field
-        value={parsed.text}
-        onChange={parsed.type}
-        onBlur={() => {
-          parsed.leave();
-          onBlur?.();
-        }}
-        error={parsed.unreadable ? t('badDate') : error}
+        {...parsed}
         placeholder={t('datePattern')}
         inputMode="numeric"
         autoComplete="off"

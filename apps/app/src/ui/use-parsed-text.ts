@@ -1,24 +1,24 @@
 import { useState } from 'react';
+import type { FieldProps } from './field';
 
 interface Notation<Value> {
   parse(text: string): Value | undefined;
   format(value: Value): string;
 }
 
-interface ParsedText {
-  readonly text: string;
-  /** The field has been left with text that means nothing. */
-  readonly unreadable: boolean;
-  type(text: string): void;
-  leave(): void;
+interface Owner<Value> {
+  readonly value: Value | undefined;
+  readonly onChange: (value: Value | undefined) => void;
+  readonly onBlur?: () => void;
+  readonly error?: string;
 }
 
 /** Keeps what is typed as it is typed, tells the owner what it means, and tidies it when the field is left. */
 export function useParsedText<Value>(
-  value: Value | undefined,
-  onChange: (value: Value | undefined) => void,
+  { value, onChange, onBlur, error }: Owner<Value>,
   { parse, format }: Notation<Value>,
-): ParsedText {
+  unreadable: string,
+): Pick<FieldProps, 'value' | 'onChange' | 'onBlur' | 'error'> {
   const tidy = value === undefined ? '' : format(value);
   const [state, setState] = useState({ text: tidy, seen: value, typing: false });
   if (state.seen !== value) {
@@ -28,12 +28,15 @@ export function useParsedText<Value>(
   }
   const meaningless = state.text.trim() !== '' && parse(state.text) === undefined;
   return {
-    text: state.text,
-    unreadable: meaningless && !state.typing,
-    type(text) {
+    value: state.text,
+    error: meaningless && !state.typing ? unreadable : error,
+    onChange(text) {
       setState({ ...state, text, typing: true });
       onChange(parse(text));
     },
-    leave: () => setState({ ...state, text: meaningless ? state.text : tidy, typing: false }),
+    onBlur() {
+      setState({ ...state, text: meaningless ? state.text : tidy, typing: false });
+      onBlur?.();
+    },
   };
 }

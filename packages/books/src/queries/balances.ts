@@ -1,7 +1,7 @@
 import { addToBalances, type Balances, carryForward, type Movement } from '@bookkeeping/ledger/balances';
 import { addDays, type IsoDate, type Period, periodKey } from '@bookkeeping/ledger/dates';
 import { statedOpening } from '@bookkeeping/ledger/entry/entry';
-import { and, between, eq, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../books.ts';
 import { totals } from '../storage/schema.ts';
 import { listActs } from './acts.ts';
@@ -21,7 +21,11 @@ export interface Opening {
   readonly entryId?: string;
 }
 
-async function sumRows(scope: Scope, period: Period, month: SQL<string>): Promise<MonthlyMovement[]> {
+const OWN_MONTH = sql<string>`substr(${totals.date}, 1, 7)`;
+
+const during = (period: Period): SQL => between(totals.date, period.start, period.end);
+
+async function sumRows(scope: Scope, which: SQL, month: SQL<string>): Promise<MonthlyMovement[]> {
   const rows = await scope.db
     .select({
       month,
@@ -32,18 +36,23 @@ async function sumRows(scope: Scope, period: Period, month: SQL<string>): Promis
       vatBase: sql<number>`sum(${totals.vatBase})`,
     })
     .from(totals)
-    .where(and(eq(totals.company, scope.companyId), between(totals.date, period.start, period.end)))
+    .where(and(eq(totals.company, scope.companyId), which))
     .groupBy(sql`1, 2, 3, 4`);
   return rows.map((row) => ({ ...row, vatBox: row.vatBox || undefined }));
 }
 
 /** In order of account. */
 export function movements(scope: Scope, period: Period): Promise<Movement[]> {
-  return sumRows(scope, period, sql`${period.start.slice(0, 7)}`);
+  return sumRows(scope, during(period), sql`${period.start.slice(0, 7)}`);
 }
 
 export function monthlyMovements(scope: Scope, period: Period): Promise<MonthlyMovement[]> {
-  return sumRows(scope, period, sql`substr(${totals.date}, 1, 7)`);
+  return sumRows(scope, during(period), OWN_MONTH);
+}
+
+/** Every row that has a VAT box, in all years. */
+export function boxedMovements(scope: Scope): Promise<MonthlyMovement[]> {
+  return sumRows(scope, ne(totals.vatBox, ''), OWN_MONTH);
 }
 
 /** What the year before hands on, if the books have that year. */

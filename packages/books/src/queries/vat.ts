@@ -1,29 +1,11 @@
 import type { Movement } from '@bookkeeping/ledger/balances';
 import type { IsoDate } from '@bookkeeping/ledger/dates';
-import { and, between, eq, ne, or, sql } from 'drizzle-orm';
+import { and, between, eq, or } from 'drizzle-orm';
 import type { Scope } from '../books.ts';
 import { totals } from '../storage/schema.ts';
-import type { MonthlyMovement } from './balances.ts';
 
 export interface DailyMovement extends Pick<Movement, 'account' | 'kind' | 'amount'> {
   readonly date: IsoDate;
-}
-
-/** Every row that has a VAT box, in all years. */
-export async function boxedMovements({ db, companyId }: Scope): Promise<MonthlyMovement[]> {
-  const rows = await db
-    .select({
-      month: sql<string>`substr(${totals.date}, 1, 7)`,
-      account: totals.account,
-      vatBox: totals.vatBox,
-      kind: totals.kind,
-      amount: sql<number>`sum(${totals.amount})`,
-      vatBase: sql<number>`sum(${totals.vatBase})`,
-    })
-    .from(totals)
-    .where(and(eq(totals.company, companyId), ne(totals.vatBox, '')))
-    .groupBy(sql`1, 2, 3, 4`);
-  return rows as MonthlyMovement[];
 }
 
 /** The rows of VAT settlements, and other rows without a box on the VAT accounts, oldest first. */

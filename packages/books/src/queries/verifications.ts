@@ -104,5 +104,3 @@ export function verificationsOfEntry(scope: Scope, entryId: string): Promise<Ver
     where company = ${scope.companyId} and entries.id = ${entryId}`;
   return loadPage(scope, ownLines(scope, positions), POSTED);
 }
-
-export { seriesCode } from './series.ts';

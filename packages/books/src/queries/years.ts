@@ -34,5 +34,3 @@ export async function listYears(scope: Scope): Promise<BookYear[]> {
     return year.verifications > 0 ? [{ ...year, superseded: true }] : [];
   });
 }
-
-export { listSeries } from './series.ts';

@@ -3,6 +3,7 @@ import { isBalanceAccount } from '../chart/account.ts';
 import type { Chart } from '../chart/chart.ts';
 import type { CompanyForm } from '../company.ts';
 import type { Period } from '../dates.ts';
+import { openingDifference } from '../imported/opening.ts';
 import type { Ore } from '../money.ts';
 import type { Phrase } from '../phrase.ts';
 import {
@@ -14,7 +15,7 @@ import {
   OWNERS_EQUITY,
   RESULT_IN_EQUITY,
 } from './balance-layout.ts';
-import { groupNet, isOverdrawnTaxAccount, openingDifference, openingDifferenceNotes } from './position.ts';
+import { groupNet, isOverdrawnTaxAccount, openingDifferenceNotes } from './position.ts';
 import type { Report, ReportSection } from './report.ts';
 import {
   type Drawing,

@@ -1,5 +1,6 @@
 import { addToBalances, type Balances, balanceList, carryForward } from '../balances.ts';
 import type { CompanyForm } from '../company.ts';
+import { openingDifference } from '../imported/opening.ts';
 import { formatMoney, type Ore } from '../money.ts';
 import type { ReportNote } from './report.ts';
 import { countsInResult } from './result.ts';
@@ -13,11 +14,6 @@ export function positionOf(opening: Balances, moved: Balances, form: CompanyForm
   const others = pick(moved, (account) => !countsInResult(account));
   const settled = carryForward(addToBalances(opening, balanceList(others)), form);
   return { ...settled, ...pick(moved, countsInResult) };
-}
-
-/** What opening balances that do not sum to zero leave over, debit positive. */
-export function openingDifference(position: Balances): Ore {
-  return totalOf(position);
 }
 
 export function openingDifferenceNotes(position: Balances, level: ReportNote['level']): ReportNote[] {

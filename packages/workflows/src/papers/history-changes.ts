@@ -1,5 +1,5 @@
 import type { FieldChange } from '@bookkeeping/books/log/record';
-import { seriesCode } from '@bookkeeping/books/queries/verifications';
+import { seriesCode } from '@bookkeeping/books/queries/series';
 import { periodFromKey } from '@bookkeeping/ledger/dates';
 import { yearName } from '@bookkeeping/ledger/fiscal-year';
 import type { Language, Phrase } from '@bookkeeping/ledger/phrase';

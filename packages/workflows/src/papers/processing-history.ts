@@ -1,7 +1,7 @@
 import type { Scope } from '@bookkeeping/books/books';
 import type { HashedRecord } from '@bookkeeping/books/log/record';
 import { history } from '@bookkeeping/books/queries/history';
-import { seriesCode } from '@bookkeeping/books/queries/verifications';
+import { seriesCode } from '@bookkeeping/books/queries/series';
 import { overlaps, type Period } from '@bookkeeping/ledger/dates';
 import type { Entry } from '@bookkeeping/ledger/entry/entry';
 import { swedishTime } from '@bookkeeping/ledger/report/records/time';

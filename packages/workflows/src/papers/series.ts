@@ -1,6 +1,5 @@
 import type { Scope } from '@bookkeeping/books/books';
-import { seriesCode } from '@bookkeeping/books/queries/verifications';
-import { listSeries } from '@bookkeeping/books/queries/years';
+import { listSeries, seriesCode } from '@bookkeeping/books/queries/series';
 import { type Period, periodKey } from '@bookkeeping/ledger/dates';
 import type { SeriesFacts } from '@bookkeeping/ledger/report/records/system-documentation';
 

@@ -1,7 +1,7 @@
 import type { Scope } from '@bookkeeping/books/books';
 import { defineCollection } from '@bookkeeping/books/collections';
 import { listItems } from '@bookkeeping/books/items';
-import { boxedMovements } from '@bookkeeping/books/queries/vat';
+import { boxedMovements } from '@bookkeeping/books/queries/balances';
 import { listVerifications } from '@bookkeeping/books/queries/verifications';
 import type { Period } from '@bookkeeping/ledger/dates';
 import type { Verification } from '@bookkeeping/ledger/entry/posting';

@@ -1,9 +1,10 @@
 import type { Scope } from '@bookkeeping/books/books';
 import { ACCOUNTS } from '@bookkeeping/books/collections';
 import { listItems } from '@bookkeeping/books/items';
+import { listSeries } from '@bookkeeping/books/queries/series';
 import { companyOf } from '@bookkeeping/books/queries/settings';
 import { listVerifications } from '@bookkeeping/books/queries/verifications';
-import { listSeries, listYears } from '@bookkeeping/books/queries/years';
+import { listYears } from '@bookkeeping/books/queries/years';
 import { statesClosing } from '@bookkeeping/formats/sie/figures';
 import type { SieFile } from '@bookkeeping/formats/sie/file';
 import type { Company } from '@bookkeeping/ledger/company';
