@@ -1,16 +1,13 @@
 import type { Feature } from '../navigation/feature';
 import { accounts } from './accounts/feature';
-import { bank } from './bank/feature';
 import { capture } from './capture/feature';
 import { entries } from './entries/feature';
 import { home } from './home/feature';
-import { mirror } from './mirror/feature';
 import { more } from './more/feature';
 import { onboarding } from './onboarding/feature';
 import { reports } from './reports/feature';
 import { settings } from './settings/feature';
 import { verifications } from './verifications/feature';
-import { yearEnd } from './year-end/feature';
 import { years } from './years/feature';
 
 export const FEATURES: readonly Feature[] = [
@@ -22,9 +19,6 @@ export const FEATURES: readonly Feature[] = [
   accounts,
   years,
   reports,
-  yearEnd,
-  bank,
-  mirror,
   more,
   settings,
 ];

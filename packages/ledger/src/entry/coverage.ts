@@ -7,8 +7,6 @@ export interface Coverage {
   readonly checksum: number;
 }
 
-export const NO_COVERAGE: Coverage = { count: 0, checksum: 0 };
-
 /** FNV-1a cut to 28 bits, so that the sum over 30 million ids stays exact. */
 export function idChecksum(id: string): number {
   let hash = 0x811c9dc5;

@@ -43,10 +43,6 @@ export const TREATMENTS: Readonly<Record<Direction, readonly Treatment[]>> = {
   sale: Object.keys(SALE_NAMES) as SaleTreatment[],
 };
 
-export function isPurchaseTreatment(treatment: Treatment | undefined): treatment is PurchaseTreatment {
-  return treatment !== undefined && Object.hasOwn(PURCHASE_NAMES, treatment);
-}
-
 export function isSaleTreatment(treatment: Treatment | undefined): treatment is SaleTreatment {
   return treatment !== undefined && Object.hasOwn(SALE_NAMES, treatment);
 }

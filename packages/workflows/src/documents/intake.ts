@@ -17,7 +17,7 @@ const READ_FAILED: ReadFailure = {
   },
 };
 
-export function needsPassword(failure: ReadFailure | undefined): boolean {
+function needsPassword(failure: ReadFailure | undefined): boolean {
   return failure?.reason === 'passwordNeeded' || failure?.reason === 'passwordWrong';
 }
 

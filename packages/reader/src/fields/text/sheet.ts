@@ -126,10 +126,3 @@ export function spanOf({ line, end }: Stretch): TextSpan | undefined {
   const cell = cellAt({ line, start: end - 1 });
   return cell && spansIn(cell, 0, end - cell.start).at(-1);
 }
-
-export function usualHeight(sheet: Sheet): number {
-  const heights = sheet.flatMap(({ cells, page }) =>
-    page === sheet[0]?.page ? cells.map(({ height }) => height) : [],
-  );
-  return heights.sort((one, other) => one - other)[heights.length >> 1] ?? 1;
-}

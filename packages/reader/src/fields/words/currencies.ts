@@ -1,13 +1,6 @@
 const CODES =
   'SEK NOK DKK ISK EUR USD GBP CHF PLN CZK HUF RON BGN CAD AUD NZD JPY CNY HKD SGD THB INR MYR AED ZAR BRL MXN';
 
-/** Signs that several currencies share, the likeliest first. */
-export const SHARED_SIGNS: Readonly<Record<string, readonly string[]>> = {
-  kr: ['SEK', 'NOK', 'DKK', 'ISK'],
-  $: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'],
-  '¥': ['JPY', 'CNY'],
-};
-
 /** Folded spellings, and the code or shared sign that each stands for. */
 export const CURRENCY_SPELLINGS: ReadonlyMap<string, string> = new Map(
   Object.entries({
