@@ -47,6 +47,12 @@ const VALUES: Readonly<Record<string, Phrase>> = {
 /** What the collections hold that are only named in the history. Any other is called by its stored name. */
 const COLLECTIONS: Readonly<Record<string, Phrase>> = {
   documents: { sv: 'underlag', en: 'documents' },
+  vendors: { sv: 'leverantörer', en: 'vendors' },
+  taxAmounts: { sv: 'belopp i deklarationen', en: 'amounts in the tax return' },
+  taxAnswers: { sv: 'svar i deklarationen', en: 'answers in the tax return' },
+  euBuyers: { sv: 'EU-köpares momsnummer', en: 'EU buyers’ VAT numbers' },
+  handedIn: { sv: 'inlämning till Skatteverket', en: 'a filing with Skatteverket' },
+  vatCalendar: { sv: 'första momsperioden', en: 'the first VAT period' },
 };
 
 function valueText(value: unknown, language: Language): string {

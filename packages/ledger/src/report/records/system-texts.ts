@@ -4,12 +4,12 @@ import type { Phrase } from '../../phrase.ts';
 
 export const OVERVIEW: readonly Phrase[] = [
   {
-    sv: 'Bokföringen förs med dubbel bokföring i svenska kronor. Ett underlag, till exempel ett kvitto, sparas oförändrat och läses av. Av det blir ett förslag, som en person granskar och godkänner. Först då bokförs det, som en numrerad verifikation. Verifikationer kan också komma från mallar, bankens kontoutdrag, bokslutet, momsredovisningen och SIE-filer.',
-    en: 'The books are kept by double entry in Swedish kronor. A document, such as a receipt, is stored unchanged and read. It gives a proposal, which a person reviews and approves. Only then is it booked, as a numbered verification. Verifications can also come from templates, bank statements, the year end, VAT filing and SIE files.',
+    sv: 'Bokföringen förs med dubbel bokföring i svenska kronor. Ett underlag, till exempel ett kvitto, sparas oförändrat och läses av. Av det blir ett förslag, som en person granskar och godkänner. Först då bokförs det, som en numrerad verifikation. Verifikationer kan också komma från mallar, momsredovisningen och SIE-filer.',
+    en: 'The books are kept by double entry in Swedish kronor. A document, such as a receipt, is stored unchanged and read. It gives a proposal, which a person reviews and approves. Only then is it booked, as a numbered verification. Verifications can also come from templates, VAT filing and SIE files.',
   },
   {
-    sv: 'Varje bestående ändring läggs sist i en logg, där varje post bär en kontrollsumma av den förra. Grundbok, huvudbok, rapporter och behandlingshistorik räknas fram ur den loggen. Det finns ingen sidoordnad bokföring utöver inventarieregistret och listan över obetalda fakturor.',
-    en: 'Every lasting change is appended to a log in which each record carries a checksum of the one before. Journal, ledger, reports and processing history are computed from that log. There are no subsidiary books other than the equipment register and the list of unpaid invoices.',
+    sv: 'Varje bestående ändring läggs sist i en logg, där varje post bär en kontrollsumma av den förra. Grundbok, huvudbok, rapporter och behandlingshistorik räknas fram ur den loggen. Det finns ingen sidoordnad bokföring utöver listan över obetalda fakturor.',
+    en: 'Every lasting change is appended to a log in which each record carries a checksum of the one before. Journal, ledger, reports and processing history are computed from that log. There are no subsidiary books other than the list of unpaid invoices.',
   },
   {
     sv: 'En verifikation kan varken ändras eller tas bort. Ett fel rättas med en ny verifikation som upphäver den gamla, och de två hänvisar till varandra. Det framgår när rättelsen gjordes och av vem.',
@@ -45,13 +45,6 @@ export const AUTOMATIC_RULES: readonly (readonly [Phrase, Phrase])[] = [
     },
   ],
   [
-    { sv: 'Bokslut', en: 'Year end' },
-    {
-      sv: 'Lager, periodiseringar, avskrivningar, skatt och årets resultat räknas fram ur svaren i bokslutet och bokförs på årets sista dag. Periodiseringar återförs på nästa års första dag. Ett steg som görs om bokför bara skillnaden.',
-      en: 'Stock, accruals, depreciation, tax and the year’s result are computed from the answers in the year end and booked on the year’s last day. Accruals are reversed on the next year’s first day. A step that is done again books only the difference.',
-    },
-  ],
-  [
     { sv: 'Ingående balanser', en: 'Opening balances' },
     {
       sv: 'De är förra årets utgående balanser, om de inte har angetts för hand eller importerats.',
@@ -66,8 +59,8 @@ export const PRINTING: Phrase = {
 };
 
 export const ARCHIVE_PLAN: Phrase = {
-  sv: 'Loggen och alla underlag finns på företagets egna enheter, underlagen i det skick som de kom in. En mapp i företagets molnlagring kan hålla en kopia. Årets arkiv är en ZIP-fil som går att läsa utan appen. Det ska förvaras i Sverige, med en säkerhetskopia på en annan plats.',
-  en: 'The log and all documents are on the company’s own devices, the documents in the form they arrived in. A folder in the company’s cloud storage may hold a copy. The year’s archive is a ZIP file that can be read without the app. It is to be kept in Sweden, with a backup in another place.',
+  sv: 'Loggen och alla underlag finns på företagets egna enheter, underlagen i det skick som de kom in. Årets arkiv är en ZIP-fil som går att läsa utan appen. Det ska förvaras i Sverige, med en säkerhetskopia på en annan plats.',
+  en: 'The log and all documents are on the company’s own devices, the documents in the form they arrived in. The year’s archive is a ZIP file that can be read without the app. It is to be kept in Sweden, with a backup in another place.',
 };
 
 export const CHART_INTRO: Phrase = {
